@@ -12,3 +12,4 @@ export * from './place';
 export * from './positionFix';
 export * from './route';
 export * from './tileSchema';
+export * from './typedCoordinates';
