@@ -5,6 +5,7 @@ import type {
   Route,
   RouteRequest,
   SearchRequest,
+  SharedRoute,
 } from '@throughline/shared';
 
 /** Methods of these services reject with a `RequestError`. */
@@ -26,4 +27,14 @@ export interface TileStore {
   /** The gzip-compressed vector tile at an XYZ address, if there is one. */
   getTile(z: number, x: number, y: number): Buffer | undefined;
   close(): void;
+}
+
+export interface SharedRouteStore {
+  /** Resolves with the new id once the route is durably stored. */
+  createRoute(route: SharedRoute, now: Date): Promise<string>;
+  /** Resolves with `undefined` for an expired or unknown id. */
+  findRoute(id: string, now: Date): Promise<SharedRoute | undefined>;
+  /** Resolves with the number of deleted routes. */
+  deleteExpiredRoutes(now: Date): Promise<number>;
+  close(): Promise<void>;
 }
