@@ -5,9 +5,6 @@ import { boundingBoxSchema, lonLatSchema } from '../geometry';
 import { placeSchema } from '../place';
 import { lineSchema } from '../route';
 
-/** The query parameter with which the app reloads the page during a drive. */
-export const RECOVERY_PARAMETER = 'recovery';
-
 /** Points of each screen edge that the app's own controls cover. */
 export const mapInsetsSchema = z.object({
   top: z.number(),

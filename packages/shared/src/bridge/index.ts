@@ -3,4 +3,5 @@
 export * from './appMessages';
 export * from './pageMessages';
 export * from './parseMessage';
+export * from './recovery';
 export * from './requests';
