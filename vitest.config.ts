@@ -2,6 +2,7 @@
 import { defineConfig } from 'vitest/config';
 
 const browserTestOptions = {
+  globalSetup: 'test/support/globalSetup.ts',
   fileParallelism: false,
   testTimeout: 120_000,
   hookTimeout: 180_000,
