@@ -67,8 +67,13 @@ export async function openCorridorStore(
         .then(response => response?.arrayBuffer())
         .catch(() => undefined);
       if (data?.byteLength === metadata.byteCount) return data;
-      // The browser evicted or damaged the entry.
+      // The browser evicted or damaged this entry, and possibly others.
       tiles.delete(key);
+      const storedUrls = new Set((await cache.keys()).map(({ url }) => url));
+      for (const indexedKey of tiles.keys()) {
+        if (!storedUrls.has(TILE_URL_PREFIX + indexedKey))
+          tiles.delete(indexedKey);
+      }
       return undefined;
     },
 
