@@ -7,6 +7,8 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@sayem314',
+  'flatbush',
+  'flatqueue',
   'lucide-react-native',
   'standard-navigation',
 ];

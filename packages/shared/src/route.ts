@@ -41,6 +41,10 @@ export const stepSchema = z.object({
   instruction: z.string(),
   /** The instruction as it is pronounced: "Turn right onto West River Road". */
   spokenInstruction: z.string(),
+  /** The pronounced instruction without road names: "Turn right". */
+  spokenAction: z.string().optional(),
+  /** `street` as it is pronounced. */
+  spokenStreet: z.string().optional(),
   maneuver: maneuverSchema,
   /** Display name of the road after the maneuver; empty if it has none. */
   street: z.string(),
@@ -53,7 +57,7 @@ export const stepSchema = z.object({
   type: z.string().optional(),
   /** OSRM's maneuver modifier, such as "slight right". */
   modifier: z.string().optional(),
-  /** Route numbers in display form: "I-10", "US-101", "AZ-77". */
+  /** Route numbers of the road or its sign, main one first: "I-10 East". */
   refs: z.array(z.string()).optional(),
   exitNumbers: z.array(z.string()).optional(),
   /** The towns and streets on the sign, in display form. */
@@ -61,6 +65,8 @@ export const stepSchema = z.object({
   /** Lanes on the approach to the maneuver, from left to right. */
   lanes: z.array(laneSchema).optional(),
   roundaboutExit: z.number().int().optional(),
+  /** Distance to the maneuver from the last side road shortly before it. */
+  crossStreetDistanceM: z.number().optional(),
 });
 export type Step = z.infer<typeof stepSchema>;
 

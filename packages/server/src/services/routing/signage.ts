@@ -1,0 +1,127 @@
+// Reads what the signs at each step say: road name, route numbers, destinations.
+import { parseRoadRef, parseRoadRefs, type RoadRef } from '@throughline/shared';
+import type { OsrmStep } from './osrmResponse';
+
+export interface Signage {
+  /** The road's name; empty if it has none or is known by its number. */
+  name: string;
+  /** The road's route numbers, main one first. */
+  refs: RoadRef[];
+  /** The route numbers on the guide sign, main one first. */
+  destinationRefs: RoadRef[];
+  /** The towns and streets on the guide sign. */
+  destinationNames: string[];
+  exitNumbers: string[];
+}
+
+/** How many later steps decide which of several route numbers is followed. */
+const LOOKAHEAD_STEP_COUNT = 3;
+
+export function isSameRoute(first: RoadRef, second: RoadRef): boolean {
+  return (
+    first.prefix === second.prefix &&
+    first.number === second.number &&
+    first.qualifier === second.qualifier
+  );
+}
+
+/** Returns one `Signage` for each of `steps`. */
+export function readSignage(steps: OsrmStep[]): Signage[] {
+  const signages = steps.map(readStepSignage);
+  return signages.map((signage, index) => {
+    const previous = signages[index - 1];
+    const following = signages.slice(
+      index + 1,
+      index + 1 + LOOKAHEAD_STEP_COUNT
+    );
+    const signedRefs = [
+      ...signage.destinationRefs,
+      ...(previous?.destinationRefs ?? []),
+    ];
+    return {
+      ...signage,
+      refs: sortByRelevance(signage.refs, previous, following).map(ref =>
+        addSignedDirection(ref, signedRefs)
+      ),
+      destinationRefs: sortByRelevance(
+        signage.destinationRefs,
+        undefined,
+        following
+      ),
+    };
+  });
+}
+
+function readStepSignage(step: OsrmStep): Signage {
+  // Some routers append the ref to the name, or use it as the name.
+  const name =
+    step.name === step.ref
+      ? ''
+      : step.name.replace(` (${step.ref})`, '').split(';')[0]!.trim();
+  const taggedRefs = parseRoadRefs(step.ref ?? '');
+  const refs = taggedRefs.length > 0 ? taggedRefs : parseRoadRefs(name);
+  // OSRM's format is "ref, ref: name, name", and either part can be absent.
+  const destinations = splitList(step.destinations, /[:,;]/);
+  return {
+    name: isKnownByNumber(step, name, refs) ? '' : name,
+    refs,
+    destinationRefs: destinations.flatMap(text => parseRoadRef(text) ?? []),
+    destinationNames: destinations.filter(text => !parseRoadRef(text)),
+    exitNumbers: splitList(step.exits, /[,;]/),
+  };
+}
+
+function splitList(text: string | undefined, separator: RegExp): string[] {
+  const items = text?.split(separator).map(item => item.trim()) ?? [];
+  return [...new Set(items)].filter(Boolean);
+}
+
+/** A freeway's signs show its number, and seldom its memorial name. */
+function isKnownByNumber(
+  step: OsrmStep,
+  name: string,
+  refs: RoadRef[]
+): boolean {
+  const isFreeway = step.intersections[0]?.classes?.includes('motorway');
+  return refs.some(
+    ref =>
+      isFreeway ||
+      (ref.network === 'interstate' && !ref.qualifier) ||
+      name.split(/[ -]/).includes(ref.number)
+  );
+}
+
+/** Puts first the number that the route goes on to follow, or already follows. */
+function sortByRelevance(
+  refs: RoadRef[],
+  previous: Signage | undefined,
+  following: Signage[]
+): RoadRef[] {
+  const countMentions = (ref: RoadRef, signages: Signage[]): number =>
+    signages
+      .flatMap(signage => [...signage.refs, ...signage.destinationRefs])
+      .filter(
+        other =>
+          isSameRoute(ref, other) &&
+          (!ref.direction ||
+            !other.direction ||
+            ref.direction === other.direction)
+      ).length;
+  const computeRelevance = (ref: RoadRef): number =>
+    countMentions(ref, following) +
+    (previous ? countMentions(ref, [previous]) / 2 : 0);
+  return refs.toSorted(
+    (first, second) => computeRelevance(second) - computeRelevance(first)
+  );
+}
+
+/** A road's ref has no direction, but the sign that led onto it often has. */
+function addSignedDirection(ref: RoadRef, signedRefs: RoadRef[]): RoadRef {
+  const directions = new Set(
+    signedRefs.flatMap(
+      other => (isSameRoute(ref, other) && other.direction) || []
+    )
+  );
+  if (ref.direction || directions.size !== 1) return ref;
+  return { ...ref, direction: [...directions][0] };
+}
