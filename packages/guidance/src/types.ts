@@ -11,6 +11,8 @@ export interface GuidanceOptions {
   isOnline: boolean;
   /** The step being driven when a stored trip resumes. */
   resumeStepIndex?: number;
+  /** The stored progress within that step; its start if absent. */
+  resumeDistanceAlongM?: number;
 }
 
 /** `timestampMs` is the caller's clock at the time of the input. */
@@ -18,6 +20,7 @@ export type GuidanceInput = { timestampMs: number } & (
   | { type: 'positionFix'; fix: PositionFix }
   | { type: 'timerTick' }
   | { type: 'connectivityChanged'; isOnline: boolean }
+  /** Answers `rerouteRequested`, or adds or removes a stop. */
   | { type: 'routeReplaced'; route: Route }
   | { type: 'rerouteFailed' }
 );
@@ -29,11 +32,18 @@ export type GuidanceEvent =
       /** Whether it interrupts the current speech instead of waiting for it. */
       isUrgent: boolean;
     }
+  /** The index decreases if the driver rejoins an earlier step. */
   | { type: 'stepAdvanced'; stepIndex: number }
   | { type: 'offRouteDetected' }
+  /** Cancels a pending reroute request: the caller drops its answer. */
   | { type: 'routeRejoined' }
   /** The caller answers with `routeReplaced` or `rerouteFailed`. */
-  | { type: 'rerouteRequested'; start: LonLat; headingDeg?: number }
+  | {
+      type: 'rerouteRequested';
+      start: LonLat;
+      headingDeg?: number;
+      stop?: LonLat;
+    }
   | { type: 'positionFixTimedOut' }
   | { type: 'stopReached' }
   | { type: 'destinationReached' };
@@ -49,6 +59,7 @@ export interface GuidanceProgress {
   isOffRoute: boolean;
   isRerouting: boolean;
   isSearchingForGps: boolean;
+  isStopAhead: boolean;
   hasArrived: boolean;
   /** What the map page draws. Before the first fix, the start of the step. */
   drive: DriveProgress;
