@@ -1,0 +1,175 @@
+// Zoom 0-6 of the whole world, for a base map that holds only a region.
+import {
+  isInsideBox,
+  type BoundingBox,
+  type LonLat,
+} from '@throughline/shared';
+import { LAND_LAYER_NAME, loadAtlasFeatures } from './atlas';
+import type { BaseMap } from './baseMap';
+import {
+  createTileCutter,
+  createTileFeature,
+  TILE_BUFFER,
+  type MapFeature,
+} from './mapFeatures';
+import {
+  GEOMETRY_TYPE,
+  replaceProperties,
+  TILE_EXTENT,
+  type Tile,
+  type TileFeature,
+  type TileLayers,
+} from './vectorTile';
+
+type Ring = [number, number][];
+
+export const MAX_OVERVIEW_ZOOM = 6;
+
+/**
+ * A layer of the zoom 6 tiles. The style magnifies it at higher zooms, where
+ * there are no tiles outside the region.
+ */
+const OVERVIEW_LAYER_NAME = 'overview';
+
+/** Near the edges of the contiguous states: Seattle, San Diego, Miami, Bangor. */
+const CONTIGUOUS_STATES_CORNERS: LonLat[] = [
+  [-122.3, 47.6],
+  [-117.2, 32.7],
+  [-80.2, 25.8],
+  [-68.8, 44.8],
+];
+
+export function isRegional({ bounds }: BaseMap): boolean {
+  return !CONTIGUOUS_STATES_CORNERS.every(corner =>
+    isInsideBox(corner, bounds)
+  );
+}
+
+/**
+ * Completes the base map's tiles of zoom 0-6, and creates those that it lacks.
+ * Water and boundaries come from the atlas alone, so none is drawn twice.
+ */
+export function* createOverviewTiles(
+  baseMap: BaseMap,
+  baseTiles: readonly Tile[]
+): Generator<Tile> {
+  const atlasFeatures = loadAtlasFeatures();
+  const cutTile = createTileCutter([
+    ...atlasFeatures,
+    ...createOverviewLayerFeatures(atlasFeatures, baseMap),
+  ]);
+  const baseLayersByAddress = new Map(
+    baseTiles.map(({ z, x, y, layers }) => [`${z}/${x}/${y}`, layers])
+  );
+
+  for (let z = 0; z <= MAX_OVERVIEW_ZOOM; z++) {
+    for (let x = 0; x < 2 ** z; x++) {
+      for (let y = 0; y < 2 ** z; y++) {
+        const baseLayers = baseLayersByAddress.get(`${z}/${x}/${y}`) ?? {};
+        const atlasLayers = cutTile({ z, x, y }) ?? {};
+        const layers = combineLayers(baseLayers, atlasLayers, z);
+        yield { z, x, y, layers };
+      }
+    }
+  }
+}
+
+function combineLayers(
+  baseLayers: TileLayers,
+  atlasLayers: TileLayers,
+  z: number
+): TileLayers {
+  const {
+    [LAND_LAYER_NAME]: land = [],
+    [OVERVIEW_LAYER_NAME]: overview = [],
+    water: lakes = [],
+    boundary = [],
+    place: atlasPlaces = [],
+  } = atlasLayers;
+  const water = [createOcean(land), ...lakes];
+  const atlasNames = new Set(atlasPlaces.map(place => place.properties.name));
+  const basePlaces = (baseLayers.place ?? []).filter(
+    place => !atlasNames.has(place.properties.name)
+  );
+  const layers: TileLayers = {
+    ...baseLayers,
+    water,
+    boundary,
+    place: [...atlasPlaces, ...basePlaces],
+  };
+  if (z === MAX_OVERVIEW_ZOOM) {
+    layers[OVERVIEW_LAYER_NAME] = [
+      ...water.map(feature => replaceProperties(feature, { class: 'water' })),
+      ...boundary.map(line => replaceProperties(line, { class: 'boundary' })),
+      ...overview,
+    ];
+  }
+  return layers;
+}
+
+function createOverviewLayerFeatures(
+  atlasFeatures: MapFeature[],
+  { bounds, hasCoastline }: BaseMap
+): MapFeature[] {
+  const citiesOutsideRegion = atlasFeatures.filter(
+    ({ properties, geometry }) =>
+      properties.class === 'city' &&
+      geometry.type === 'Point' &&
+      !isInsideBox(geometry.coordinates as LonLat, bounds)
+  );
+  const coastlineMasks = hasCoastline ? [createLandMask(bounds)] : [];
+  return [...coastlineMasks, ...citiesOutsideRegion].map(feature => ({
+    ...feature,
+    layerName: OVERVIEW_LAYER_NAME,
+    minZoom: MAX_OVERVIEW_ZOOM,
+  }));
+}
+
+/** Covers the atlas's coarse water where the base map has the exact coast. */
+function createLandMask(bounds: BoundingBox): MapFeature {
+  return {
+    layerName: OVERVIEW_LAYER_NAME,
+    minZoom: MAX_OVERVIEW_ZOOM,
+    properties: { class: 'land' },
+    geometry: { type: 'Polygon', coordinates: [createBoxRing(bounds)] },
+  };
+}
+
+/** The tile's square, with every land mass as a hole. */
+function createOcean(land: TileFeature[]): TileFeature {
+  // The square is larger than the clipped land, so no hole touches its edge.
+  const low = -2 * TILE_BUFFER;
+  const high = TILE_EXTENT - low;
+  const reversedRings = land
+    .flatMap(feature => feature.loadGeometry())
+    .map(ring => ring.map(({ x, y }): [number, number] => [x, y]).reverse());
+  // A hole belongs to the outer ring before it, so inland seas come last.
+  const holes = reversedRings.filter(ring => !isOuterRing(ring));
+  const inlandSeas = reversedRings.filter(isOuterRing);
+  return createTileFeature({
+    type: GEOMETRY_TYPE.polygon,
+    tags: { class: 'ocean' },
+    geometry: [createBoxRing([low, low, high, high]), ...holes, ...inlandSeas],
+  });
+}
+
+/** An outer ring has a positive area by the shoelace formula. */
+function isOuterRing(ring: Ring): boolean {
+  let doubleArea = 0;
+  for (let index = 1; index < ring.length; index++) {
+    const [fromX, fromY] = ring[index - 1]!;
+    const [toX, toY] = ring[index]!;
+    doubleArea += fromX * toY - toX * fromY;
+  }
+  return doubleArea > 0;
+}
+
+function createBoxRing([minX, minY, maxX, maxY]: BoundingBox): Ring {
+  return [
+    [minX, minY],
+    [maxX, minY],
+    [maxX, maxY],
+    [minX, maxY],
+    [minX, minY],
+  ];
+}

@@ -1,0 +1,86 @@
+// Removes the layers, features and attributes that the map style never draws.
+import { BASE_TILE_SCHEMA } from '@throughline/shared';
+import {
+  GEOMETRY_TYPE,
+  replaceProperties,
+  type TileFeature,
+  type TileLayers,
+  type TileProperties,
+} from './vectorTile';
+
+const STATE_ADMIN_LEVEL = 4;
+
+/** Conditions that the schema's class lists cannot express, by layer. */
+const FEATURE_FILTERS: Record<string, (feature: TileFeature) => boolean> = {
+  aerodrome_label: hasName,
+  boundary: ({ properties }) =>
+    Number(properties.admin_level) <= STATE_ADMIN_LEVEL,
+  place: hasName,
+  poi: hasName,
+  transportation_name: feature =>
+    hasName(feature) || 'ref' in feature.properties,
+  water_name: feature =>
+    feature.type === GEOMETRY_TYPE.point && hasName(feature),
+};
+
+export function pruneLayers(layers: TileLayers): TileLayers {
+  const prunedLayers: TileLayers = {};
+  for (const [layerName, features] of Object.entries(layers)) {
+    const schema = BASE_TILE_SCHEMA[layerName];
+    if (!schema) continue;
+    const { attributes, classes } = schema;
+    const drawnFeatures = features
+      .filter(
+        ({ properties }) => classes?.includes(String(properties.class)) ?? true
+      )
+      .map(feature =>
+        replaceProperties(
+          feature,
+          pickAttributes(feature.properties, attributes)
+        )
+      )
+      .filter(feature => FEATURE_FILTERS[layerName]?.(feature) ?? true);
+    prunedLayers[layerName] = mergeEqualFeatures(drawnFeatures);
+  }
+  return prunedLayers;
+}
+
+function hasName({ properties }: TileFeature): boolean {
+  return 'name' in properties;
+}
+
+/** Omits empty values, and stores tilemaker's `name:latin` as `name`. */
+function pickAttributes(
+  properties: TileProperties,
+  attributes: readonly string[]
+): TileProperties {
+  const pickedProperties: TileProperties = {};
+  for (const attribute of attributes) {
+    const value = properties[attribute];
+    if (value === undefined || value === '') continue;
+    pickedProperties[attribute === 'name:latin' ? 'name' : attribute] ??= value;
+  }
+  return pickedProperties;
+}
+
+/**
+ * Joins consecutive lines or polygons with equal properties into one feature.
+ * The drawing order is unchanged, and the properties are stored once.
+ */
+function mergeEqualFeatures(features: TileFeature[]): TileFeature[] {
+  const groups: TileFeature[][] = [];
+  let previousKey: string | undefined;
+  for (const feature of features) {
+    const key = JSON.stringify([feature.type, feature.properties]);
+    if (key === previousKey && feature.type !== GEOMETRY_TYPE.point) {
+      groups.at(-1)!.push(feature);
+    } else {
+      groups.push([feature]);
+    }
+    previousKey = key;
+  }
+  return groups.map(group => ({
+    ...group[0]!,
+    loadGeometry: () => group.flatMap(feature => feature.loadGeometry()),
+  }));
+}
