@@ -1,0 +1,72 @@
+// Opens a business index file for search and for writing the tile layer.
+import {
+  BUSINESS_LAYER_ZOOM,
+  type BusinessProperties,
+  type Place,
+} from '@throughline/shared';
+import Database from 'better-sqlite3';
+import { openGazetteer, type Gazetteer } from './gazetteer';
+import {
+  preparePlaceMatcher,
+  type PlaceMatch,
+  type PlaceQuery,
+} from './placeMatcher';
+import { getCellOfKey, KEY_ZOOM } from './quadkey';
+import { INDEX_FORMAT_VERSION } from './schema';
+
+export interface BusinessTile {
+  x: number;
+  y: number;
+  businesses: BusinessProperties[];
+}
+
+export interface BusinessIndex extends Gazetteer {
+  /** Businesses and landmarks, best first. */
+  findPlaces(query: PlaceQuery): PlaceMatch[];
+  /** Each tile at `BUSINESS_LAYER_ZOOM` that has a business, once. */
+  iterateTiles(): Iterable<BusinessTile>;
+  close(): void;
+}
+
+const MEMORY_MAP_BYTES = 2 ** 31;
+
+function* iterateTiles(database: Database.Database): Iterable<BusinessTile> {
+  const rows = database
+    .prepare<[], { key: number; rank: number; placeJson: string }>(
+      'SELECT key, rank, place_json AS placeJson FROM places ORDER BY key'
+    )
+    .iterate();
+  let tile: BusinessTile | undefined;
+  for (const { key, rank, placeJson } of rows) {
+    const place: Place = JSON.parse(placeJson);
+    if (!place.category) continue;
+    const cell = getCellOfKey(key);
+    const x = cell.x >> (KEY_ZOOM - BUSINESS_LAYER_ZOOM);
+    const y = cell.y >> (KEY_ZOOM - BUSINESS_LAYER_ZOOM);
+    if (tile?.x !== x || tile.y !== y) {
+      if (tile) yield tile;
+      tile = { x, y, businesses: [] };
+    }
+    tile.businesses.push({ ...place, rank });
+  }
+  if (tile) yield tile;
+}
+
+export function openBusinessIndex(file: string): BusinessIndex {
+  const database = new Database(file, { readonly: true });
+  const formatVersion = database.pragma('user_version', { simple: true });
+  if (formatVersion !== INDEX_FORMAT_VERSION) {
+    database.close();
+    throw new Error(
+      `${file} has format version ${formatVersion}, expected ${INDEX_FORMAT_VERSION}; rebuild it with npm run data:build`
+    );
+  }
+  database.pragma(`mmap_size = ${MEMORY_MAP_BYTES}`);
+
+  return {
+    ...openGazetteer(database),
+    findPlaces: preparePlaceMatcher(database),
+    iterateTiles: () => iterateTiles(database),
+    close: () => database.close(),
+  };
+}

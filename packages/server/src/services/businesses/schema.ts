@@ -1,0 +1,34 @@
+// The tables of the business index file.
+import { TERM_MARKERS } from './terms';
+
+/** Increment when the tables or the terms change. */
+export const INDEX_FORMAT_VERSION = 1;
+
+export const INDEX_SCHEMA = `
+  PRAGMA user_version = ${INDEX_FORMAT_VERSION};
+
+  -- The key is a quadkey, and is also the rowid of place_terms.
+  CREATE TABLE places (
+    key INTEGER PRIMARY KEY, rank INTEGER NOT NULL, place_json TEXT NOT NULL
+  );
+  CREATE VIRTUAL TABLE place_terms USING fts5(
+    terms, content = '', detail = none, columnsize = 0,
+    tokenize = "ascii tokenchars '${TERM_MARKERS}'"
+  );
+  CREATE TABLE vocabulary (
+    term TEXT PRIMARY KEY, place_count INTEGER NOT NULL
+  ) WITHOUT ROWID;
+
+  CREATE TABLE towns (
+    name_key TEXT, id TEXT, name TEXT NOT NULL, kind TEXT NOT NULL,
+    state_code TEXT, population INTEGER NOT NULL,
+    lon REAL NOT NULL, lat REAL NOT NULL,
+    PRIMARY KEY (name_key, id)
+  ) WITHOUT ROWID;
+  -- One point for each street name in each cell of the quadtree.
+  CREATE TABLE streets (
+    name_key TEXT, cell_key INTEGER, direction TEXT, suffix TEXT,
+    id TEXT NOT NULL, name TEXT NOT NULL, lon REAL NOT NULL, lat REAL NOT NULL,
+    PRIMARY KEY (name_key, cell_key, direction, suffix)
+  ) WITHOUT ROWID;
+`;

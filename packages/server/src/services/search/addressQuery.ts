@@ -1,0 +1,50 @@
+// Recognizes US addresses, and removes the parts that Nominatim cannot match.
+import { isStreetSuffix } from '../businesses/streetNames';
+import { splitWords } from '../businesses/words';
+
+/** "120", "120B", "37-12" in Queens, or "N56W123" in Wisconsin; then a word. */
+const HOUSE_NUMBER_PATTERN = /^(\d+[a-z]?(-\w+)?|([nsew]\d+){1,2})[\s,]+\S/i;
+const ZIP_CODE_PATTERN = /\b\d{5}\b/;
+
+const UNIT_DESIGNATOR =
+  '(?:apartment|apt|suite|ste|unit|building|bldg|floor|room|rm|space|spc|lot|trlr)';
+/** One letter or a value with a digit, which "Ste Genevieve" does not have. */
+const UNIT_VALUE = String.raw`(?:[a-z]?-?\d[\w-]*|[a-z])\b`;
+const UNIT_PATTERN = new RegExp(
+  [
+    String.raw`\b${UNIT_DESIGNATOR}(?:[\s.#]+|(?=\d))${UNIT_VALUE}`,
+    String.raw`#\s*[\w-]*`,
+    String.raw`\b\d+(?:st|nd|rd|th) (?:floor|fl)\b\.?`,
+    // Florida's code is followed by a ZIP code, which has more digits.
+    String.raw`\bfl\.? \d{1,2}\b`,
+    String.raw`\b${UNIT_DESIGNATOR}\.?$`,
+  ].join('|'),
+  'gi'
+);
+
+export function hasHouseNumber(query: string): boolean {
+  return HOUSE_NUMBER_PATTERN.test(query);
+}
+
+/** Whether `query` has a house number, a ZIP code or a street suffix. */
+export function isAddressLike(query: string): boolean {
+  return (
+    hasHouseNumber(query) ||
+    ZIP_CODE_PATTERN.test(query) ||
+    splitWords(query).slice(1).some(isStreetSuffix)
+  );
+}
+
+/** Removes the unit, the ZIP+4 extension and the country. */
+export function normalizeAddress(query: string): string {
+  const singleLine = query
+    .replace(/[\r\n]+/g, ', ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\s,]+(usa?|u\.s\.(a\.)?|united states( of america)?)$/i, '')
+    .replace(/\b(\d{5})-\d{0,4}$/, '$1');
+  const withoutUnit = singleLine.replace(UNIT_PATTERN, ' ');
+  const parts = withoutUnit.split(',').map(part => part.trim());
+  const address = parts.filter(Boolean).join(', ').replace(/ +/g, ' ');
+  // Without a house number, "Suite 16" is a name.
+  return hasHouseNumber(address) ? address : singleLine;
+}
