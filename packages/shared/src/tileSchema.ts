@@ -47,6 +47,11 @@ export const BASE_TILE_SCHEMA: Record<string, TileLayerSchema> = {
       'retail',
     ],
   },
+  /** Only in a regional build, at zoom 6: what is drawn outside the region. */
+  overview: {
+    attributes: [...NAME_ATTRIBUTES, 'class', 'rank'],
+    classes: ['water', 'land', 'boundary', 'city'],
+  },
   park: { attributes: NAME_ATTRIBUTES },
   place: {
     attributes: [...NAME_ATTRIBUTES, 'class', 'rank'],
