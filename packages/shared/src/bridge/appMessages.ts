@@ -80,6 +80,8 @@ const actionCommandSchemas = [
     type: z.literal('showPoint'),
     point: lonLatSchema,
     minZoom: z.number().optional(),
+    /** An exact Leaflet zoom, which takes precedence over `minZoom`. */
+    zoom: z.number().optional(),
   }),
   z.object({ type: z.literal('showBounds'), bbox: boundingBoxSchema }),
   /** Makes a route of the latest `setRoutes` command the one corridor. */

@@ -1,0 +1,59 @@
+// The connection to the one map page, and the state that the page reports.
+import {
+  createContext,
+  createRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { useStore } from 'zustand';
+import { createLocator, type RequestPosition } from '../services/locator';
+import { MapBridge } from '../services/mapBridge';
+import {
+  createMapStore,
+  type MapState,
+  type MapStore,
+} from '../services/mapStore';
+import { createPageLoader, type PageLoader } from '../services/pageLoader';
+import type { MapWebViewHandle } from '../services/platform';
+import { useRequiredContext } from './useRequiredContext';
+
+export interface MapConnection {
+  webViewRef: RefObject<MapWebViewHandle | null>;
+  bridge: MapBridge;
+  store: MapStore;
+  pageLoader: PageLoader;
+  requestPosition: RequestPosition;
+}
+
+const MapContext = createContext<MapConnection | null>(null);
+
+function createMapConnection(): MapConnection {
+  const webViewRef = createRef<MapWebViewHandle>();
+  const bridge = new MapBridge(json => webViewRef.current?.postMessage(json));
+  const store = createMapStore(bridge);
+  return {
+    webViewRef,
+    bridge,
+    store,
+    pageLoader: createPageLoader(bridge, store),
+    requestPosition: createLocator(bridge, store),
+  };
+}
+
+export function MapProvider({ children }: PropsWithChildren): ReactNode {
+  const [connection] = useState(createMapConnection);
+  return <MapContext value={connection}>{children}</MapContext>;
+}
+
+export function useMap(): MapConnection {
+  return useRequiredContext(MapContext, 'MapProvider');
+}
+
+/** Re-renders only when the selected value changes. */
+export function useMapState<Value>(
+  selector: (state: MapState) => Value
+): Value {
+  return useStore(useMap().store, selector);
+}

@@ -1,0 +1,11 @@
+// Reads a context that has no default value.
+import { useContext, type Context } from 'react';
+
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  providerName: string
+): Value {
+  const value = useContext(context);
+  if (value === null) throw new Error(`${providerName} is not an ancestor`);
+  return value;
+}

@@ -1,0 +1,53 @@
+// The one map, with the screens that are drawn over it.
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Toast } from '../components/common/Toast';
+import { LinkOpener } from '../components/LinkOpener';
+import { MapView } from '../components/MapView';
+import { useMapState } from '../context/MapContext';
+import { useTheme } from '../context/ThemeContext';
+import { useTripSummary } from '../context/TripContext';
+import { createOverlayNavigator } from '../navigation/createOverlayNavigator';
+import type { RootParamList } from '../navigation/types';
+import { MapScreen } from './MapScreen';
+import { PlaceDetailScreen } from './PlaceDetailScreen';
+import { SearchResultsScreen } from './SearchResultsScreen';
+import { StartupScreen } from './StartupScreen';
+
+const Overlay = createOverlayNavigator();
+
+export function HomeScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<RootParamList, 'Home'>): ReactNode {
+  const link = route.params?.link;
+  const { isLoaded, isResumePromptOpen } = useTripSummary();
+  const { tw } = useTheme();
+  const isMapReady = useMapState(state => state.pageStatus === 'ready');
+
+  return (
+    <View style={tw`flex-1`}>
+      <View aria-hidden={!isMapReady} style={tw`flex-1`}>
+        <MapView />
+        <Overlay.Navigator>
+          <Overlay.Screen name="Map" component={MapScreen} />
+          <Overlay.Screen
+            name="SearchResults"
+            component={SearchResultsScreen}
+          />
+          <Overlay.Screen name="PlaceDetail" component={PlaceDetailScreen} />
+        </Overlay.Navigator>
+        <Toast />
+      </View>
+      {link && isMapReady && isLoaded && !isResumePromptOpen && (
+        <LinkOpener
+          link={link}
+          onResetScreens={routes => navigation.setParams({ state: { routes } })}
+          onDone={() => navigation.setParams({ link: undefined })}
+        />
+      )}
+      {!isMapReady && <StartupScreen />}
+    </View>
+  );
+}

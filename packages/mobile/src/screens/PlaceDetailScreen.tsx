@@ -1,0 +1,124 @@
+// The sheet of one place or dropped pin.
+import { useIsFocused } from '@react-navigation/native';
+import {
+  computeDistanceM,
+  formatDistance,
+  toLonLat,
+} from '@throughline/shared';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Share from 'lucide-react-native/icons/share';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../components/common/AppText';
+import { Button } from '../components/common/Button';
+import { CloseButton } from '../components/common/CloseButton';
+import { Sheet } from '../components/common/Sheet';
+import { SheetScrollView } from '../components/common/SheetScrollView';
+import { LocateButton } from '../components/LocateButton';
+import { PlaceFacts } from '../components/place/PlaceFacts';
+import { useMap, useMapState } from '../context/MapContext';
+import { useTheme } from '../context/ThemeContext';
+import {
+  framePlace,
+  getCategoryLabel,
+  joinDetails,
+  toEndpoint,
+} from '../helpers/places';
+import type { Detent } from '../helpers/sheetDetents';
+import { useMapCommand } from '../hooks/useMapCommand';
+import { useMapSelection } from '../hooks/useMapSelection';
+import { usePageEvent } from '../hooks/usePageEvent';
+import { useShareCoordinates } from '../hooks/useShareCoordinates';
+import type { OverlayScreenProps } from '../navigation/types';
+
+export function PlaceDetailScreen({
+  route,
+  navigation,
+}: OverlayScreenProps<'PlaceDetail'>): ReactNode {
+  const { place, isFromSearch } = route.params;
+  const { tw } = useTheme();
+  const { bridge } = useMap();
+  const isFocused = useIsFocused();
+  const shareCoordinates = useShareCoordinates();
+  const [detent, setDetent] = useState<Detent>('half');
+  const distance = useMapState(({ position }) =>
+    position
+      ? formatDistance(computeDistanceM(toLonLat(position), toLonLat(place)))
+      : undefined
+  );
+  const details = joinDetails([
+    getCategoryLabel(place),
+    place.kind,
+    place.cuisine,
+    distance,
+  ]);
+
+  useMapCommand({ type: 'setPin', place });
+  useMapSelection(selectedPlace =>
+    navigation.setParams({ place: selectedPlace, isFromSearch: false })
+  );
+  usePageEvent('mapTapped', () => navigation.goBack());
+  useEffect(() => {
+    if (!isFocused) return;
+    // A place that was chosen on the map keeps the zoom that the user chose.
+    bridge.send(
+      isFromSearch
+        ? framePlace(place)
+        : { type: 'showPoint', point: toLonLat(place) }
+    );
+  }, [bridge, isFocused, isFromSearch, place]);
+
+  const header = (
+    <View style={tw`px-4 pb-3`}>
+      <View style={tw`-mt-1 flex-row items-start gap-2`}>
+        <View style={tw`min-h-11 flex-1 justify-center pt-1`}>
+          <AppText role="heading" variant="title" numberOfLines={2}>
+            {place.name}
+          </AppText>
+          {details !== '' && (
+            <AppText
+              variant="callout"
+              color="secondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+            >
+              {details}
+            </AppText>
+          )}
+        </View>
+        <CloseButton onPress={navigation.goBack} />
+      </View>
+    </View>
+  );
+
+  return (
+    <Sheet
+      header={header}
+      detent={detent}
+      onDetentChange={setDetent}
+      onClose={navigation.goBack}
+      controls={<LocateButton />}
+    >
+      <SheetScrollView>
+        <View style={tw`mb-1 flex-row flex-wrap gap-2`}>
+          <Button
+            label="Directions"
+            icon={Navigation}
+            style={tw`grow`}
+            onPress={() =>
+              navigation.push('RoutePreview', { end: toEndpoint(place) })
+            }
+          />
+          <Button
+            label="Share coordinates"
+            variant="secondary"
+            icon={Share}
+            style={tw`grow`}
+            onPress={() => shareCoordinates(place)}
+          />
+        </View>
+        <PlaceFacts place={place} />
+      </SheetScrollView>
+    </Sheet>
+  );
+}
