@@ -1,14 +1,15 @@
--- OSRM's stock car profile, with every combination of toll, motorway and ferry
+-- OSRM's stock car profile, with combinations of toll, motorway and ferry
 -- excludable. LUA_PATH must include the directory of the stock profiles.
 local car = require('car')
 
 local function setup_profile()
   local profile = car.setup()
+  -- OSRM 26.10 keeps six combinations and silently drops a seventh. The server
+  -- derives toll with motorway from two of these; see osrmRouter.ts.
   profile.excludable = Sequence {
     Set { 'toll' },
     Set { 'motorway' },
     Set { 'ferry' },
-    Set { 'toll', 'motorway' },
     Set { 'toll', 'ferry' },
     Set { 'motorway', 'ferry' },
     Set { 'toll', 'motorway', 'ferry' },

@@ -58,3 +58,8 @@ export function buildStraightRoute(start: LonLat, end: LonLat): Route {
     hasFerry: false,
   };
 }
+
+export const SHARED_ROUTE = {
+  start: { lat: 39.00123, lon: -98.00456, label: 'Main Street' },
+  end: { lat: 39.10789, lon: -98.10987, label: 'Corner Cafe' },
+};

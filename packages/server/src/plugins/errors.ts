@@ -10,7 +10,7 @@ import { MAX_BODY_BYTES } from '../config/limits';
 import type { Logger } from '../services/logger';
 
 /** By convention, the status logged when the client has disconnected. */
-export const CLIENT_CLOSED_STATUS = 499;
+const CLIENT_CLOSED_STATUS = 499;
 
 // Fastify's own messages for these and other errors can quote the URL.
 const MESSAGES_BY_FASTIFY_CODE: Record<string, string> = {
@@ -42,7 +42,11 @@ function describeInvalidRequest(error: FastifyError): string {
   if (!issue) {
     return MESSAGES_BY_FASTIFY_CODE[error.code] ?? 'the request is malformed';
   }
-  const parameterName = issue.instancePath.slice(1).replaceAll('/', '.');
+  // An index into a comma-separated list is not part of the name.
+  const parameterName = issue.instancePath
+    .split('/')
+    .filter(segment => /^[a-z]/.test(segment))
+    .join('.');
   return `${parameterName || error.validationContext}: ${issue.message}`;
 }
 

@@ -1,9 +1,7 @@
 // The query string forms of the shared schemas, and the error responses.
 import {
   API_ERROR_STATUS,
-  boundingBoxSchema,
   errorResponseSchema,
-  lonLatSchema,
   roadClassSchema,
   type ApiErrorCode,
 } from '@throughline/shared';
@@ -12,7 +10,7 @@ import { z } from 'zod';
 const NUMBER = String.raw`\s*[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:[eE][+-]?\d+)?\s*`;
 
 /** `format` names the comma-separated numbers, such as "lon,lat". */
-function createNumberListSchema(format: string): z.ZodType<number[], string> {
+function createNumberListSchema(format: string): z.ZodType<unknown, string> {
   const pattern = format
     .split(',')
     .map(() => NUMBER)
@@ -21,27 +19,35 @@ function createNumberListSchema(format: string): z.ZodType<number[], string> {
   return z
     .string(error)
     .regex(new RegExp(`^${pattern}$`), error)
-    .transform(text => text.split(',').map(Number))
-    .describe(format);
+    .transform(text => text.split(',').map(Number));
 }
 
-export const pointParameterSchema = createNumberListSchema('lon,lat')
-  .transform((numbers): unknown => numbers)
-  .pipe(lonLatSchema);
+function createDegreesSchema(name: string, limitDeg: number): z.ZodNumber {
+  const error = `${name} must be from -${limitDeg} to ${limitDeg}`;
+  return z.number(error).min(-limitDeg, error).max(limitDeg, error);
+}
+
+const longitude = createDegreesSchema('longitude', 180);
+const latitude = createDegreesSchema('latitude', 90);
+
+export const pointParameterSchema = createNumberListSchema('lon,lat').pipe(
+  z.tuple([longitude, latitude])
+);
 
 export const boxParameterSchema = createNumberListSchema(
   'west,south,east,north'
-)
-  .transform((numbers): unknown => numbers)
-  .pipe(boundingBoxSchema)
-  .refine(
-    ([, south, , north]) => south <= north,
-    'south must not exceed north'
-  );
+).pipe(
+  z
+    .tuple([longitude, latitude, longitude, latitude])
+    .refine(
+      ([, south, , north]) => south <= north,
+      'south must not exceed north'
+    )
+);
 
-export const headingParameterSchema = createNumberListSchema('heading')
-  .transform(([headingDeg]): unknown => headingDeg)
-  .pipe(z.number());
+export const headingParameterSchema = createNumberListSchema('a number')
+  .pipe(z.tuple([z.number()]))
+  .transform(([headingDeg]) => headingDeg);
 
 export const avoidParameterSchema = z
   .string()

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { Config } from '../config/environment';
 import { openBusinessIndex, type BusinessIndex } from './businesses';
+import { BUSINESS_INDEX_FILE_NAME, TILE_FILE_NAME } from './dataFiles';
 import { createOsrmRouter } from './routing/osrmRouter';
 import { createNominatimGeocoder } from './search';
 import { connectToPostgres, connectToSqlite } from './sharedRoutes/connections';
@@ -56,9 +57,9 @@ export async function openServices(
   addresses: ServiceAddresses
 ): Promise<Services & { close(): Promise<void> }> {
   const { dataDirectory, osrmUrl, nominatimUrl } = addresses;
-  const tileStore = openTileStore(findDataFile(dataDirectory, 'tiles.mbtiles'));
+  const tileStore = openTileStore(findDataFile(dataDirectory, TILE_FILE_NAME));
   const businessIndex = openBusinessIndex(
-    findDataFile(dataDirectory, 'businesses.sqlite')
+    findDataFile(dataDirectory, BUSINESS_INDEX_FILE_NAME)
   );
   const sharedRouteStore = await openConfiguredRouteStore(addresses);
 

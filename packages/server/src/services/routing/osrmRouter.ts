@@ -3,6 +3,7 @@ import {
   RequestError,
   ROAD_CLASSES,
   type LonLat,
+  type RoadClass,
   type Route,
   type RouteRequest,
 } from '@throughline/shared';
@@ -26,13 +27,13 @@ function formatPoint([lon, lat]: LonLat): string {
   return `${lon.toFixed(6)},${lat.toFixed(6)}`;
 }
 
-export function buildOsrmPath(request: RouteRequest): string {
+function buildOsrmPath(request: RouteRequest): string {
   const { start, stop, end, headingDeg, avoid } = request;
   const points = stop ? [start, stop, end] : [start, end];
   const radiusesM = points.map(() => SNAP_RADIUS_M);
   const parameters = [
     'steps=true',
-    'overview=full',
+    'overview=false',
     'geometries=polyline6',
     'generate_hints=false',
     // OSRM has no alternatives through a stop. A driver can leave a stop in
@@ -47,10 +48,7 @@ export function buildOsrmPath(request: RouteRequest): string {
     parameters.push(`bearings=${bearings.join(';')}`);
   }
   parameters.push(`radiuses=${radiusesM.join(';')}`);
-  if (avoid.length > 0) {
-    const classes = ROAD_CLASSES.filter(name => avoid.includes(name));
-    parameters.push(`exclude=${classes.join(',')}`);
-  }
+  if (avoid.length > 0) parameters.push(`exclude=${avoid.join(',')}`);
   return `/route/v1/driving/${points.map(formatPoint).join(';')}?${parameters.join('&')}`;
 }
 
@@ -64,14 +62,39 @@ function parseRoutes(body: unknown, request: RouteRequest): Route[] {
       `OSRM response code must be Ok, received ${code}`
     );
   }
-  try {
-    return mapOsrmResponse(body, request).slice(0, MAX_ROUTE_COUNT);
-  } catch {
-    throw new RequestError(
-      'upstream_unavailable',
-      'OSRM response is not a valid route'
-    );
-  }
+  return mapOsrmResponse(body, request).slice(0, MAX_ROUTE_COUNT);
+}
+
+type FetchRoutes = (request: RouteRequest) => Promise<Route[]>;
+
+/** In a parking lot or on an unmapped road, no road has the heading. */
+async function fetchWithOptionalHeading(
+  fetchRoutes: FetchRoutes,
+  request: RouteRequest
+): Promise<Route[]> {
+  const routes = await fetchRoutes(request);
+  if (routes.length > 0 || request.headingDeg === undefined) return routes;
+  return fetchRoutes({ ...request, headingDeg: undefined });
+}
+
+/**
+ * OSRM can exclude six of the seven combinations, and our profile omits toll
+ * with motorway. Most tolls are on motorways; where one remains on the best
+ * route, excluding all three classes removes it.
+ */
+async function fetchWithExclusions(
+  fetchRoutes: FetchRoutes,
+  request: RouteRequest
+): Promise<Route[]> {
+  const fetchAvoiding = (avoid: readonly RoadClass[]): Promise<Route[]> =>
+    fetchWithOptionalHeading(fetchRoutes, { ...request, avoid: [...avoid] });
+
+  const avoid = ROAD_CLASSES.filter(name => request.avoid.includes(name));
+  if (avoid.join() !== 'toll,motorway') return fetchAvoiding(avoid);
+
+  const routes = await fetchAvoiding(['motorway']);
+  if (routes[0]?.hasToll) return fetchAvoiding(ROAD_CLASSES);
+  return routes.filter(route => !route.hasToll);
 }
 
 export function createOsrmRouter(
@@ -80,23 +103,18 @@ export function createOsrmRouter(
 ): Router {
   return {
     async findRoutes(request, signal) {
-      const deadlineMs = Date.now() + timeoutMs;
-      async function fetchRoutes(attempt: RouteRequest): Promise<Route[]> {
+      const deadlineMs = performance.now() + timeoutMs;
+      const routes = await fetchWithExclusions(async attempt => {
         const body = await fetchJson({
           engineName: 'OSRM',
           url: baseUrl + buildOsrmPath(attempt),
           signal,
-          timeoutMs: Math.max(1, deadlineMs - Date.now()),
+          timeoutMs: Math.max(1, Math.ceil(deadlineMs - performance.now())),
           acceptedStatuses: [200, 400],
         });
         return parseRoutes(body, attempt);
-      }
+      }, request);
 
-      let routes = await fetchRoutes(request);
-      if (routes.length === 0 && request.headingDeg !== undefined) {
-        // In a parking lot or on an unmapped road, no road has the heading.
-        routes = await fetchRoutes({ ...request, headingDeg: undefined });
-      }
       if (routes.length === 0) {
         throw new RequestError(
           'no_route',
