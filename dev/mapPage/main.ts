@@ -1,6 +1,9 @@
 // The map page's entry point in development. Inside the preview it passes the
 // simulated phone's geolocation; on a real phone it is the production page.
-import { startMapPage } from '../../packages/map/src/startMapPage';
+import {
+  getWebViewHost,
+  startMapPage,
+} from '../../packages/map/src/startMapPage';
 
 const phone = window.top?.simulatedPhone;
 
@@ -12,6 +15,6 @@ if (phone) {
 } else {
   startMapPage({
     geolocation: navigator.geolocation,
-    host: window.ReactNativeWebView ?? null,
+    host: getWebViewHost(),
   });
 }
