@@ -155,7 +155,7 @@ function decodePercentEscapes(text: string): string {
 }
 
 /** One trimmed line of at most `maxLength` code units, with no lone surrogate. */
-function normalizeText(text: string, maxLength: number): string {
+export function normalizeText(text: string, maxLength: number): string {
   const line = text.replace(/\s+/g, ' ').trim().slice(0, maxLength);
   return Array.from(line)
     .filter(codePoint => !/^[\uD800-\uDFFF]$/.test(codePoint))

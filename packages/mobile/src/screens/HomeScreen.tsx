@@ -9,9 +9,12 @@ import { useMapState } from '../context/MapContext';
 import { useTheme } from '../context/ThemeContext';
 import { useTripSummary } from '../context/TripContext';
 import { createOverlayNavigator } from '../navigation/createOverlayNavigator';
+import { TripScreens } from '../navigation/TripScreens';
 import type { RootParamList } from '../navigation/types';
 import { MapScreen } from './MapScreen';
+import { NavigationScreen } from './NavigationScreen';
 import { PlaceDetailScreen } from './PlaceDetailScreen';
+import { RoutePreviewScreen } from './RoutePreviewScreen';
 import { SearchResultsScreen } from './SearchResultsScreen';
 import { StartupScreen } from './StartupScreen';
 
@@ -30,13 +33,19 @@ export function HomeScreen({
     <View style={tw`flex-1`}>
       <View aria-hidden={!isMapReady} style={tw`flex-1`}>
         <MapView />
-        <Overlay.Navigator>
+        <Overlay.Navigator
+          layout={({ navigation: overlayNavigation, children }) => (
+            <TripScreens navigation={overlayNavigation}>{children}</TripScreens>
+          )}
+        >
           <Overlay.Screen name="Map" component={MapScreen} />
           <Overlay.Screen
             name="SearchResults"
             component={SearchResultsScreen}
           />
           <Overlay.Screen name="PlaceDetail" component={PlaceDetailScreen} />
+          <Overlay.Screen name="RoutePreview" component={RoutePreviewScreen} />
+          <Overlay.Screen name="Navigation" component={NavigationScreen} />
         </Overlay.Navigator>
         <Toast />
       </View>

@@ -50,6 +50,15 @@ const DARK_COLORS: Record<ColorName, string> = {
   land: '#1F2329',
 };
 
+/** The colours of US highway signs, which are the same in both themes. */
+export const SIGN_COLORS = {
+  green: '#0E7A3D',
+  blue: '#1B4FB8',
+  red: '#C8202F',
+  white: '#FFFFFF',
+  black: '#000000',
+};
+
 /** Each weight is its own family, since `fontWeight` cannot select a file. */
 export const FONTS = {
   regular: 'Inter-Regular',

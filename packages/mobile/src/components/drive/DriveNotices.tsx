@@ -1,0 +1,101 @@
+// The state of the location and the signal, shown over the map.
+import type { LucideIcon } from 'lucide-react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import Satellite from 'lucide-react-native/icons/satellite';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useDriveState } from '../../context/DriveContext';
+import { useMap, useMapState } from '../../context/MapContext';
+import { useTheme } from '../../context/ThemeContext';
+import { describeNoSignal } from '../../helpers/corridorText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+
+export function DriveNotices({
+  isChangingStop,
+}: {
+  isChangingStop: boolean;
+}): ReactNode {
+  const { tw } = useTheme();
+  const { requestPosition } = useMap();
+  const isOnline = useMapState(state => state.isOnline);
+  const hasPosition = useMapState(state => state.position !== null);
+  const isLocating = useMapState(state => state.isLocating);
+  const { isLocationDenied, isSearchingForGps, isOffRoute } = useDriveState(
+    ({ isLocationDenied, progress }) => ({
+      isLocationDenied,
+      isSearchingForGps: progress.isSearchingForGps,
+      isOffRoute: progress.isOffRoute,
+    })
+  );
+
+  return (
+    <>
+      {isLocationDenied && (
+        <Notice
+          icon={LocateOff}
+          text="Location is off. Allow it in your phone’s settings for spoken turns."
+        >
+          <Button
+            label="Try again"
+            variant="plain"
+            isBusy={isLocating}
+            onPress={requestPosition}
+            style={tw`-my-2 -mr-2 min-h-14 px-2`}
+          />
+        </Notice>
+      )}
+      {!isLocationDenied && (isSearchingForGps || !hasPosition) && (
+        <Notice icon={Satellite} text="Searching for GPS" />
+      )}
+      {!isOnline && !isOffRoute && <NoSignalNotice />}
+      {isChangingStop && <Notice text="Updating your route…" />}
+    </>
+  );
+}
+
+function NoSignalNotice(): ReactNode {
+  const corridor = useMapState(state => state.corridor);
+  const text = useDriveState(({ progress: { drive } }) =>
+    describeNoSignal(drive.routeId, drive.distanceAlongM, corridor)
+  );
+  return <Notice icon={CloudOff} text={text} announcement="No signal" />;
+}
+
+interface NoticeProps extends PropsWithChildren {
+  /** A spinner is shown without one. */
+  icon?: LucideIcon;
+  text: string;
+  /** Read to screen reader users instead of a `text` that keeps changing. */
+  announcement?: string;
+}
+
+function Notice({
+  icon: Icon,
+  text,
+  announcement = text,
+  children,
+}: NoticeProps): ReactNode {
+  const { tw, colors, shadows } = useTheme();
+  useAnnouncement(announcement);
+  return (
+    <View
+      style={[
+        tw`max-w-full flex-row items-center gap-2 self-start rounded-[18px] bg-card px-3.5 py-2`,
+        shadows.floating,
+      ]}
+    >
+      {Icon ? (
+        <Icon size={18} color={colors.warning} />
+      ) : (
+        <ActivityIndicator color={colors.link} />
+      )}
+      <AppText variant="label" maxFontSizeMultiplier={1.3} style={tw`shrink`}>
+        {text}
+      </AppText>
+      {children}
+    </View>
+  );
+}

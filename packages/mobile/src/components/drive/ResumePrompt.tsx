@@ -1,0 +1,73 @@
+// Offers to resume an interrupted trip.
+import { formatDistance, formatDuration, PIN_COLOR } from '@throughline/shared';
+import Flag from 'lucide-react-native/icons/flag';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useMapState } from '../../context/MapContext';
+import { useServices } from '../../context/ServicesContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useTrip, useTripState } from '../../context/TripContext';
+import { formatElapsedTime } from '../../helpers/elapsedTime';
+import type { TripCheckpoint } from '../../services/trip/types';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Dialog } from '../common/Dialog';
+import { IconBadge } from '../common/IconBadge';
+
+export function ResumePrompt(): ReactNode {
+  const isMapReady = useMapState(state => state.pageStatus === 'ready');
+  const checkpoint = useTripState(state =>
+    state.isResumePromptOpen ? state.unfinishedTrip : null
+  );
+  return isMapReady && checkpoint && <ResumeDialog checkpoint={checkpoint} />;
+}
+
+function ResumeDialog({
+  checkpoint,
+}: {
+  checkpoint: TripCheckpoint;
+}): ReactNode {
+  const { tw } = useTheme();
+  const trip = useTrip();
+  const { getCurrentTimeMs } = useServices();
+  // Guidance can continue behind the dialog, and moves `updatedAtMs` forward.
+  const [elapsedMs] = useState(
+    () => getCurrentTimeMs() - checkpoint.updatedAtMs
+  );
+  const { route, remainingDistanceM, remainingDurationS } = checkpoint;
+
+  return (
+    <Dialog
+      title="Resume your drive?"
+      message={`You left off ${formatElapsedTime(elapsedMs)}.`}
+      onDismiss={() => trip.resumeDrive()}
+    >
+      <View
+        accessible
+        style={tw`mb-3 flex-row items-center gap-3 rounded-2xl bg-alternate p-3.5`}
+      >
+        <IconBadge icon={Flag} backgroundColor={PIN_COLOR} size={40} />
+        <View style={tw`flex-1`}>
+          <AppText variant="headline" numberOfLines={2}>
+            {route.end.label}
+          </AppText>
+          <AppText
+            variant="footnote"
+            color="secondary"
+          >{`${formatDistance(remainingDistanceM)} · ${formatDuration(remainingDurationS)} to go`}</AppText>
+        </View>
+      </View>
+      <Button
+        label="Resume drive"
+        onPress={() => trip.resumeDrive()}
+        style={tw`min-h-14`}
+      />
+      <Button
+        label="Discard"
+        variant="plainDanger"
+        onPress={() => trip.discardTrip()}
+        style={tw`min-h-14`}
+      />
+    </Dialog>
+  );
+}
