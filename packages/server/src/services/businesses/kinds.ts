@@ -78,7 +78,7 @@ const KIND_TABLE: Record<Category | 'landmark', KindRow[]> = {
   ],
   service: [
     ['amenity=hospital healthcare=hospital', 'Hospital', 1, 'emergency room er medical'],
-    ['amenity=clinic healthcare=clinic', 'Clinic', 3, 'urgent care medical doctor'],
+    ['amenity=clinic healthcare=clinic', 'Clinic', 3, 'medical doctor'],
     ['amenity=doctors healthcare=doctor office=physician', 'Doctor', 4, 'medical physician'],
     ['amenity=dentist healthcare=dentist', 'Dentist', 4, 'dental'],
     ['shop=optician healthcare=optometrist', 'Optician', 4, 'optometrist glasses'],

@@ -22,7 +22,7 @@ const MIN_COMPLETED_KIND_LENGTH = 3;
 const MAX_KIND_COMPLETIONS = 3;
 /** A shorter text is one edit away from too many unrelated names. */
 const MIN_CORRECTED_LENGTH = 4;
-const MAX_CORRECTED_LENGTH = 32;
+const MAX_CORRECTED_LENGTH = 40;
 const MAX_NAME_CORRECTIONS = 12;
 const MAX_WORD_CORRECTIONS = 4;
 
@@ -40,20 +40,20 @@ export function restrictToCategory(
   category: Category | undefined
 ): string {
   if (!category) return expression;
-  return matchAll([
-    `(${expression})`,
-    matchAnyTerm([toCategoryTerm(category)]),
-  ]);
+  return matchAll([`(${expression})`, matchCategory(category)]);
 }
 
-/** Matches a whole category when `words` are its label, as a chip sends it. */
-export function matchCategoryLabel(words: string[]): string | null {
+/** The category that `words` are the label of, which is what a chip sends. */
+export function parseCategoryLabel(words: string[]): Category | undefined {
   const queryTerm = toKindTerm(words.join(''));
-  const category = CATEGORIES.find(
-    candidate =>
-      toKindTerm(CATEGORY_LABELS[candidate].plural.toLowerCase()) === queryTerm
+  return CATEGORIES.find(
+    category =>
+      toKindTerm(CATEGORY_LABELS[category].plural.toLowerCase()) === queryTerm
   );
-  return category ? matchAnyTerm([toCategoryTerm(category)]) : null;
+}
+
+export function matchCategory(category: Category): string {
+  return matchAnyTerm([toCategoryTerm(category)]);
 }
 
 /** The whole name or brand, or nothing but words for the kind of place. */
@@ -66,12 +66,24 @@ export function matchExactly(words: string[]): string {
 }
 
 export function matchNamePrefix(words: string[]): string {
-  const prefix = matchAnyTerm(listNameKeys(words).map(toNamePrefixTerm));
+  // "the h" starts "The Hut" more closely than it starts "Hub".
+  const nameKeys = words[0] === 'the' ? [words.join('')] : listNameKeys(words);
+  const prefix = matchAnyTerm(nameKeys.map(toNamePrefixTerm));
   if (words.join('').length <= MAX_NAME_PREFIX_LENGTH) return prefix;
   // The indexed prefix is shorter than the query, so the words check the rest.
   return matchAll([
     prefix,
     ...removeStopWords(words).map(word => matchAnyTerm(listNameTerms(word))),
+  ]);
+}
+
+/** Words of the name and then the kind: "tucson airport", "shell station". */
+export function matchNameAndKind(words: string[]): string | null {
+  if (words.length < 2) return null;
+  const nameWords = removeStopWords(words.slice(0, -1));
+  return matchAll([
+    ...nameWords.map(word => matchAnyTerm(listNameTerms(word))),
+    matchAnyTerm([toKindTerm(words.at(-1)!)]),
   ]);
 }
 

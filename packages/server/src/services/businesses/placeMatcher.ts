@@ -9,7 +9,9 @@ import {
 } from '@throughline/shared';
 import type { Database } from 'better-sqlite3';
 import {
-  matchCategoryLabel,
+  matchCategory,
+  matchNameAndKind,
+  parseCategoryLabel,
   matchExactly,
   matchNamePrefix,
   matchNameWithTypo,
@@ -24,9 +26,10 @@ import { openVocabulary } from './vocabulary';
 export const MATCH_QUALITY = {
   exact: 0,
   namePrefix: 1,
-  words: 2,
-  nameWithTypo: 3,
-  wordsWithTypo: 4,
+  nameAndKind: 2,
+  words: 3,
+  nameWithTypo: 4,
+  wordsWithTypo: 5,
 } as const;
 
 /** Any match within this distance ranks above a better match beyond it. */
@@ -46,6 +49,10 @@ export interface PlaceMatch {
 
 export function isNearby({ distanceM }: { distanceM: number }): boolean {
   return distanceM <= NEARBY_RADIUS_M;
+}
+
+export function hasTypo({ quality }: { quality: number }): boolean {
+  return quality >= MATCH_QUALITY.nameWithTypo;
 }
 
 function compareMatches(first: PlaceMatch, second: PlaceMatch): number {
@@ -68,17 +75,21 @@ export function preparePlaceMatcher(
   return ({ words, category, center, bbox, radiusM = Infinity }) => {
     const matchesByKey = new Map<number, PlaceMatch>();
     let nearbyCount = 0;
+    let hasLiteralMatch = false;
 
     /** Adds the nearest matches that can still be among the results. */
     function collectMatches(quality: number, expression: string | null): void {
       if (!expression || nearbyCount >= MAX_SEARCH_RESULTS) return;
       const isFull = (): boolean => matchesByKey.size >= MAX_SEARCH_RESULTS;
+      // A distant correction is noise once the text matches as it was typed.
+      const isNearbyOnly =
+        isFull() || (hasTypo({ quality }) && hasLiteralMatch);
       const keys = iterateNearestKeys(
         restrictToCategory(expression, category),
         {
           center,
           bbox,
-          radiusM: isFull() ? Math.min(radiusM, NEARBY_RADIUS_M) : radiusM,
+          radiusM: isNearbyOnly ? Math.min(radiusM, NEARBY_RADIUS_M) : radiusM,
         }
       );
       for (const key of keys) {
@@ -90,6 +101,7 @@ export function preparePlaceMatcher(
         const distanceM = computeDistanceM(center, point);
         const match = { place, quality, distanceM };
         matchesByKey.set(key, match);
+        hasLiteralMatch ||= !hasTypo(match);
         if (isNearby(match)) nearbyCount++;
         if (isNearby(match) ? nearbyCount >= MAX_SEARCH_RESULTS : isFull()) {
           return;
@@ -97,14 +109,16 @@ export function preparePlaceMatcher(
       }
     }
 
-    const categoryExpression = matchCategoryLabel(words);
-    collectMatches(MATCH_QUALITY.exact, categoryExpression);
-    if (matchesByKey.size === 0) {
+    const labelCategory = parseCategoryLabel(words);
+    if (labelCategory && labelCategory === (category ?? labelCategory)) {
+      collectMatches(MATCH_QUALITY.exact, matchCategory(labelCategory));
+    } else {
       collectMatches(MATCH_QUALITY.exact, matchExactly(words));
       collectMatches(MATCH_QUALITY.namePrefix, matchNamePrefix(words));
+      collectMatches(MATCH_QUALITY.nameAndKind, matchNameAndKind(words));
       collectMatches(MATCH_QUALITY.words, matchWords(words, vocabulary));
     }
-    if (nearbyCount === 0 && !categoryExpression) {
+    if (nearbyCount === 0 && !labelCategory) {
       const { nameWithTypo, wordsWithTypo } = MATCH_QUALITY;
       collectMatches(nameWithTypo, matchNameWithTypo(words, vocabulary));
       collectMatches(wordsWithTypo, matchWordsWithTypo(words, vocabulary));

@@ -1,4 +1,8 @@
 // Splits a US street name into its direction, base name and suffix.
+import {
+  DIRECTION_ABBREVIATIONS,
+  STREET_TYPE_ABBREVIATIONS,
+} from '@throughline/shared';
 import { getCanonicalWord } from './words';
 
 export interface StreetName {
@@ -9,31 +13,24 @@ export interface StreetName {
   suffix: string;
 }
 
-/** Maps each word, and each abbreviation, to the abbreviation. */
+/** Maps each word, and each abbreviation, to the abbreviation, in lower case. */
 function indexAbbreviations(
-  table: Record<string, string>
+  table: Iterable<[string, string]>
 ): Map<string, string> {
   return new Map(
-    Object.entries(table).flatMap(([word, abbreviation]) => [
-      [word, abbreviation],
-      [abbreviation, abbreviation],
-    ])
+    [...table].flatMap(([word, abbreviation]) =>
+      [word, abbreviation].map(
+        text => [text.toLowerCase(), abbreviation.toLowerCase()] as const
+      )
+    )
   );
 }
 
-// prettier-ignore
-const DIRECTIONS = indexAbbreviations({
-  north: 'n', south: 's', east: 'e', west: 'w',
-  northeast: 'ne', northwest: 'nw', southeast: 'se', southwest: 'sw',
-});
-
-// prettier-ignore
-const SUFFIXES = indexAbbreviations({
-  street: 'st', avenue: 'ave', av: 'ave', boulevard: 'blvd', road: 'rd', drive: 'dr',
-  lane: 'ln', court: 'ct', place: 'pl', circle: 'cir', terrace: 'ter', trail: 'trl',
-  parkway: 'pkwy', highway: 'hwy', freeway: 'fwy', expressway: 'expy', turnpike: 'tpke',
-  square: 'sq', alley: 'aly', way: 'way', loop: 'loop', pike: 'pike',
-});
+const DIRECTIONS = indexAbbreviations(DIRECTION_ABBREVIATIONS);
+const SUFFIXES = indexAbbreviations([
+  ...STREET_TYPE_ABBREVIATIONS,
+  ['Av', 'Ave'],
+]);
 
 export function isStreetSuffix(word: string): boolean {
   return SUFFIXES.has(word);

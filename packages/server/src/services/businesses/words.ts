@@ -1,5 +1,5 @@
 // Text normalization that the import and the queries share.
-const STOP_WORDS = new Set(['and', 'n', 'the', 'of', 'on', 'at']);
+const CONNECTING_WORDS = new Set(['and', 'n', 'of', 'on', 'at']);
 
 /** Words that are written in more than one way, with the form that is indexed. */
 // prettier-ignore
@@ -33,9 +33,12 @@ export function getCanonicalWord(word: string): string {
   return CANONICAL_WORDS.get(word) ?? word;
 }
 
-/** Keeps the words of a name that has nothing but stop words. */
+/** Keeps a connecting word that starts a name, as in "AT&T", and a lone "the". */
 export function removeStopWords(words: string[]): string[] {
-  const remainingWords = words.filter(word => !STOP_WORDS.has(word));
+  const remainingWords = words.filter(
+    (word, index) =>
+      word !== 'the' && (index === 0 || !CONNECTING_WORDS.has(word))
+  );
   return remainingWords.length > 0 ? remainingWords : words;
 }
 

@@ -6,6 +6,8 @@ import { splitWords } from '../businesses/words';
 const HOUSE_NUMBER_PATTERN = /^(\d+[a-z]?(-\w+)?|([nsew]\d+){1,2})[\s,]+\S/i;
 const ZIP_CODE_PATTERN = /\b\d{5}\b/;
 
+const COUNTRY_PATTERN = /(,|(?<=\d{4})) ?(usa?|united states( of america)?)$/i;
+
 const UNIT_DESIGNATOR =
   '(?:apartment|apt|suite|ste|unit|building|bldg|floor|room|rm|space|spc|lot|trlr)';
 /** One letter or a value with a digit, which "Ste Genevieve" does not have. */
@@ -40,7 +42,7 @@ export function normalizeAddress(query: string): string {
   const singleLine = query
     .replace(/[\r\n]+/g, ', ')
     .replace(/[\s\p{Cc}]+/gu, ' ')
-    .replace(/[\s,]+(usa?|u\.s\.(a\.)?|united states( of america)?)$/i, '')
+    .replace(COUNTRY_PATTERN, '')
     .replace(/\b(\d{5})-\d{0,4}$/, '$1');
   const withoutUnit = singleLine.replace(UNIT_PATTERN, ' ');
   const parts = withoutUnit.split(',').map(part => part.trim());

@@ -8,7 +8,9 @@ import {
 } from '@throughline/shared';
 import type { BusinessIndex } from '../businesses';
 import type { StreetMatch, TownMatch } from '../businesses/gazetteer';
+import { parseCategoryLabel } from '../businesses/matchExpressions';
 import {
+  hasTypo,
   isNearby,
   MATCH_QUALITY,
   type PlaceMatch,
@@ -41,12 +43,12 @@ const LEADING_MATCH_COUNT = 3;
 const MAX_TOWN_RESULTS = 3;
 const MAX_STREET_RESULTS = 2;
 
-function hasMatchingName({ quality }: PlaceMatch): boolean {
-  return quality <= MATCH_QUALITY.namePrefix;
+function isExact({ quality }: PlaceMatch): boolean {
+  return quality === MATCH_QUALITY.exact;
 }
 
-function hasTypo({ quality }: PlaceMatch): boolean {
-  return quality >= MATCH_QUALITY.nameWithTypo;
+function hasMatchingName({ quality }: PlaceMatch): boolean {
+  return quality <= MATCH_QUALITY.namePrefix;
 }
 
 function isMajorTown({ population }: TownMatch): boolean {
@@ -81,7 +83,8 @@ function findTownsAndStreets(
   index: BusinessIndex,
   { words, center, category, bbox, radiusM = Infinity }: PlaceQuery
 ): { towns: TownMatch[]; completions: TownMatch[]; streets: StreetMatch[] } {
-  if (category) return { towns: [], completions: [], streets: [] };
+  if (category || parseCategoryLabel(words))
+    return { towns: [], completions: [], streets: [] };
   const isInArea = ({ place, distanceM }: StreetMatch): boolean =>
     distanceM <= radiusM && (!bbox || isInsideBox(toLonLat(place), bbox));
   return {
@@ -116,17 +119,19 @@ function mergeMatches(
   const isConclusive =
     isSpelledCorrectly ||
     likelyCompletions.length > 0 ||
-    matches.some(match => isNearby(match) || hasMatchingName(match));
+    matches.some(
+      match =>
+        isNearby(match) ||
+        hasMatchingName(match) ||
+        match.quality === MATCH_QUALITY.nameWithTypo
+    );
 
   const [bestMatch] = matches;
   if (!bestMatch || !isNearby(bestMatch)) {
-    const exactMatches = matches.filter(
-      ({ quality }) => quality === MATCH_QUALITY.exact
-    );
     const places = listPlaces(
       likelyTowns,
       streets.filter(isNearby),
-      exactMatches.slice(0, LEADING_MATCH_COUNT),
+      matches.filter(isExact).slice(0, LEADING_MATCH_COUNT),
       towns,
       completions,
       streets,
@@ -135,20 +140,28 @@ function mergeMatches(
     return { places, isConclusive };
   }
 
-  const namesakes = [
-    ...likelyTowns,
-    ...streets.filter(({ distanceM }) => distanceM <= LOCAL_STREET_RADIUS_M),
-  ];
-  const places = listPlaces(
-    bestMatch.quality === MATCH_QUALITY.exact
-      ? towns.filter(isMajorTown)
-      : namesakes,
-    matches.slice(0, LEADING_MATCH_COUNT),
-    namesakes,
-    likelyCompletions.slice(0, 1),
-    towns.slice(0, 1),
-    matches
+  const localStreets = streets.filter(
+    ({ distanceM }) => distanceM <= LOCAL_STREET_RADIUS_M
   );
+  const places = isExact(bestMatch)
+    ? listPlaces(
+        towns.filter(isMajorTown),
+        matches.slice(0, LEADING_MATCH_COUNT),
+        towns.slice(0, 1),
+        [...matches.filter(isExact), ...localStreets]
+          .sort((first, second) => first.distanceM - second.distanceM)
+          .filter(isNearby),
+        matches
+      )
+    : listPlaces(
+        likelyTowns,
+        localStreets,
+        completions.filter(town => isMajorTown(town) && isNearby(town)),
+        matches.slice(0, LEADING_MATCH_COUNT),
+        likelyCompletions.slice(0, 1),
+        towns.slice(0, 1),
+        matches
+      );
   return { places, isConclusive };
 }
 
@@ -216,9 +229,7 @@ export function searchIndexByName(
   return {
     places: listPlaces(matches),
     isConclusive: matches.some(
-      match =>
-        match.quality === MATCH_QUALITY.exact ||
-        (hasMatchingName(match) && isNearby(match))
+      match => isExact(match) || (hasMatchingName(match) && isNearby(match))
     ),
   };
 }
