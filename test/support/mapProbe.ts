@@ -69,6 +69,12 @@ export class MapProbe {
       { history, stableDurationMs: STABLE_DURATION_MS },
       { polling: POLL_INTERVAL_MS }
     );
+    // Label placement continues over several frames after the tiles load.
+    await frame.waitForFunction(() => {
+      const map = window.probedMaps!.mapLibre;
+      map.triggerRepaint();
+      return new Promise(resolve => map.once('idle', () => resolve(true)));
+    });
   }
 
   /** Moves the browsing camera without animation. `zoom` is a Leaflet zoom. */

@@ -2,7 +2,7 @@
 import { ExternalLink } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import iconUrl from '../../../packages/mobile/src/assets/appIcon.svg';
+import iconUrl from '../../../packages/map/src/linkPage/logo.svg';
 import type { PreviewStatus } from '../../devServer/previewApi';
 import type { SimulatedPhone } from '../phone/simulatedPhone';
 import { ActionButton, Card } from './controls';

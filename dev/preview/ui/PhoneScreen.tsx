@@ -1,7 +1,7 @@
 // The phone's screen: the app's iframe, or the home screen, and the system bars.
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import iconUrl from '../../../packages/mobile/src/assets/appIcon.svg';
+import iconUrl from '../../../packages/map/src/linkPage/logo.svg';
 import { SCREEN_MODELS } from '../phone/screenModels';
 import type { SimulatedPhone } from '../phone/simulatedPhone';
 import { StatusBar } from './StatusBar';

@@ -1,20 +1,25 @@
 // The app's icon, as on the launch screen.
 import type { ReactNode } from 'react';
-import Svg, { Rect } from 'react-native-svg';
-import { useTheme } from '../context/ThemeContext';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { ICON_SHAPES, ICON_VISIBLE_AREA } from '../theme/appIcon';
 
 export function AppLogo({ size }: { size: number }): ReactNode {
-  const { colors } = useTheme();
+  const { offset, size: areaSize, cornerRadius } = ICON_VISIBLE_AREA;
+  const borderRadius = (size * cornerRadius) / areaSize;
   return (
-    <Svg width={size} height={size} viewBox="18 18 72 72">
-      <Rect
-        x={18}
-        y={18}
-        width={72}
-        height={72}
-        rx={16}
-        fill={colors.primary}
-      />
-    </Svg>
+    <View style={{ borderRadius, overflow: 'hidden' }}>
+      <Svg
+        width={size}
+        height={size}
+        viewBox={`${offset} ${offset} ${areaSize} ${areaSize}`}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
+        {ICON_SHAPES.map(shape => (
+          <Path key={shape.d} {...shape} />
+        ))}
+      </Svg>
+    </View>
   );
 }

@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#FCFCFC</color>
+    <color name="primary">#0761E0</color>
+</resources>
