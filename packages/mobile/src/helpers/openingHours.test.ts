@@ -1,7 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
 import { describeWeeklyHours, getOpeningStatus } from './openingHours';
 
-/** 2026-03-02 is a Monday. Phoenix is at UTC-7 all year. */
+/** 2026-02-02 is a Monday. Phoenix is at UTC-7 all year. */
 function getPhoenixTimeMs(date: string, time: string) {
   return Date.parse(`2026-${date}T${time}:00-07:00`);
 }
@@ -10,17 +10,18 @@ function buildPlace(hours?: string) {
   return { hours, timeZone: 'America/Phoenix' };
 }
 
-const MONDAY_NOON_MS = getPhoenixTimeMs('03-02', '12:00');
+const MONDAY_NOON_MS = getPhoenixTimeMs('02-02', '12:00');
 
 describe('getOpeningStatus', () => {
   it.each([
-    ['Mo-Su 11:00-21:00', '03-02', '12:00', 'Closes 9 PM'],
-    ['Mo-Su 11:00-21:30', '03-02', '11:00', 'Closes 9:30 PM'],
-    ['Mo-Su 06:00-24:00', '03-02', '23:59', 'Closes 12 AM'],
-    ['Fr-Sa 18:00-02:00', '03-08', '01:00', 'Closes 2 AM'],
-    ['Mo-Fr 7:30-18:00', '03-02', '08:00', 'Closes 6 PM'],
-    ['Mo-Fr 9am-5pm', '03-02', '16:00', 'Closes 5 PM'],
-    ['24/7', '03-02', '00:10', '24 hours'],
+    ['Mo-Su 11:00-21:00', '02-02', '12:00', 'Closes 9 PM'],
+    ['Mo-Su 11:00-21:30', '02-02', '11:00', 'Closes 9:30 PM'],
+    ['Mo-Su 06:00-24:00', '02-02', '23:59', 'Closes 12 AM'],
+    ['Fr-Sa 18:00-02:00', '02-08', '01:00', 'Closes 2 AM'],
+    ['Mo-Fr 7:30-18:00', '02-02', '08:00', 'Closes 6 PM'],
+    ['Mo-Fr 9am-5pm', '02-02', '16:00', 'Closes 5 PM'],
+    ['24/7', '02-02', '00:10', '24 hours'],
+    ['11:00-22:00+', '02-02', '12:00', undefined],
   ])('reports %s as open on %s at %s', (hours, date, time, detail) => {
     expect(
       getOpeningStatus(buildPlace(hours), getPhoenixTimeMs(date, time))
@@ -28,13 +29,14 @@ describe('getOpeningStatus', () => {
   });
 
   it.each([
-    ['Mo-Su 11:00-21:00', '03-02', '09:00', 'Opens 11 AM'],
-    ['Mo-Su 11:00-21:00', '03-02', '21:00', 'Opens 11 AM Tue'],
-    ['Mo-Fr 11:00-14:00,17:00-22:00', '03-02', '15:00', 'Opens 5 PM'],
-    ['Mo-Sa 08:00-20:00; Su,PH off', '03-08', '12:00', 'Opens 8 AM Mon'],
+    ['Mo-Su 11:00-21:00', '02-02', '09:00', 'Opens 11 AM'],
+    ['Mo-Su 11:00-21:00', '02-02', '21:00', 'Opens 11 AM Tue'],
+    ['Mo-Fr 11:00-14:00,17:00-22:00', '02-02', '15:00', 'Opens 5 PM'],
+    ['Mo-Sa 08:00-20:00; Su,PH off', '02-08', '12:00', 'Opens 8 AM Mon'],
     ['Mo-Sa 08:00-20:00; Su,PH off', '12-25', '12:00', 'Opens 8 AM Sat'],
-    ['Jun-Aug 09:00-17:00', '03-02', '12:00', undefined],
-    ['closed', '03-02', '12:00', undefined],
+    ['Jun-Aug 09:00-17:00', '02-02', '12:00', undefined],
+    ['Fr 08:00-16:00 "once a month"', '02-02', '12:00', undefined],
+    ['closed', '02-02', '12:00', undefined],
   ])('reports %s as closed on %s at %s', (hours, date, time, detail) => {
     expect(
       getOpeningStatus(buildPlace(hours), getPhoenixTimeMs(date, time))

@@ -2,6 +2,7 @@
 // The library reads the local fields of a Date, so every Date in this file has
 // the place's wall clock in those fields, whatever the phone's time zone.
 import type { Place } from '@throughline/shared';
+// Pinned to 3.14: 3.15 compiles about 500 Unicode regular expressions per value.
 import OpeningHours, { type nominatim_object } from 'opening_hours';
 
 type PlaceHours = Pick<Place, 'hours' | 'timeZone'>;
@@ -124,10 +125,18 @@ export function getOpeningStatus(
   const interval = intervals.find(({ end }) => end > now);
   if (interval && interval.start <= now) {
     if (interval.isUncertain) return null;
+    const isOpenEnded = intervals.some(
+      ({ start }) => start.getTime() === interval.end.getTime()
+    );
+    if (isOpenEnded) return { isOpen: true };
     return { isOpen: true, detail: describeClosing(now, interval.end) };
   }
   // A weekday name identifies a date only within the next week.
-  if (!interval || interval.start >= getMidnight(now, 8)) {
+  if (
+    !interval ||
+    interval.isUncertain ||
+    interval.start >= getMidnight(now, 8)
+  ) {
     return { isOpen: false };
   }
   return { isOpen: false, detail: describeOpening(now, interval.start) };
