@@ -25,6 +25,8 @@ const SPEEDS_MPS: Record<RoadKind, number> = {
   ferry: 3,
 };
 const RIGHT_ANGLE_TURN_COST_S = 6;
+/** Absorbs the rounding difference between the two directions of a road. */
+const SNAP_TOLERANCE_M = 1e-6;
 const SOURCE_ID = 'source';
 const TARGET_ID = 'target';
 
@@ -137,20 +139,20 @@ export function snapToSegments(
   point: LonLat,
   radiusM: number
 ): SnappedPoint[] {
-  const candidates = segments.map(segment => ({
-    segment,
-    ...projectOntoSegment(segment.line, 0, point),
-  }));
-  const minOffsetM = candidates.reduce(
-    (minimum, { offsetM }) => Math.min(minimum, offsetM),
+  const offsetsM = segments.map(
+    ({ line }) => projectOntoSegment(line, 0, point).offsetM
+  );
+  const minOffsetM = offsetsM.reduce(
+    (first, second) => Math.min(first, second),
     radiusM
   );
-  return candidates
-    .filter(({ offsetM }) => offsetM <= minOffsetM + 1e-6)
-    .map(candidate => ({
-      ...candidate,
-      location: getPointAlong(candidate.segment.line, candidate.distanceAlongM),
-    }));
+  return segments
+    .filter((_, index) => offsetsM[index]! <= minOffsetM + SNAP_TOLERANCE_M)
+    .map(segment => {
+      const projection = projectOntoSegment(segment.line, 0, point);
+      const location = getPointAlong(segment.line, projection.distanceAlongM);
+      return { segment, location, ...projection };
+    });
 }
 
 export function findFastestPath(

@@ -37,10 +37,11 @@ const ROAD_STYLES: Record<
   residential: { class: 'minor', minZoom: 12, labelMinZoom: 14 },
   ferry: { class: 'ferry', minZoom: 9, labelMinZoom: 12 },
 };
-const TOWN_MIN_ZOOMS: Record<Town['place'], number> = {
-  city: 3,
-  town: 5,
-  village: 7,
+/** The towns rank high for their size, so that they are easy to find. */
+const TOWN_STYLES: Record<Town['place'], { minZoom: number; rank: number }> = {
+  city: { minZoom: 2, rank: 2 },
+  town: { minZoom: 5, rank: 4 },
+  village: { minZoom: 7, rank: 8 },
 };
 
 export function createMapFeatures(region: SampleRegion): MapFeature[] {
@@ -51,7 +52,7 @@ export function createMapFeatures(region: SampleRegion): MapFeature[] {
     ...region.buildings.map(ring =>
       createFeature(
         'building',
-        13,
+        14,
         {},
         { type: 'Polygon', coordinates: [ring] }
       )
@@ -59,8 +60,8 @@ export function createMapFeatures(region: SampleRegion): MapFeature[] {
     ...region.towns.map(({ name, place, location }) =>
       createFeature(
         'place',
-        TOWN_MIN_ZOOMS[place],
-        { class: place, name },
+        TOWN_STYLES[place].minZoom,
+        { class: place, name, rank: TOWN_STYLES[place].rank },
         toPoint(location)
       )
     ),

@@ -5,6 +5,8 @@ export interface TileLayerSchema {
   attributes: readonly string[];
   /** The drawn values of the `class` attribute; absent if all are drawn. */
   classes?: readonly string[];
+  /** The lowest tile zoom that is drawn; absent if all are. */
+  minZoom?: number;
 }
 
 /** Planetiler writes `name`; tilemaker's profile writes only `name:latin`. */
@@ -27,7 +29,7 @@ export const BASE_TILE_SCHEMA: Record<string, TileLayerSchema> = {
     classes: ['aerodrome', 'runway', 'taxiway'],
   },
   boundary: { attributes: ['admin_level', 'maritime'] },
-  building: { attributes: [] },
+  building: { attributes: [], minZoom: 14 },
   landcover: {
     attributes: ['class'],
     classes: ['grass', 'wood', 'wetland', 'sand'],

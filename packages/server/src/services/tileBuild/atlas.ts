@@ -86,7 +86,7 @@ function splitIntoPolygons({ geometry }: Area): Polygon[] {
  * Converts a ring on the sphere to the plane: longitudes continue past the
  * antimeridian, and a ring around the South Pole is closed through the pole.
  */
-export function unwrapRing(ring: Position[]): Position[] {
+function unwrapRing(ring: Position[]): Position[] {
   const points = ring as LonLat[];
   const [firstLon, firstLat] = points[0]!;
   let previousLon = firstLon;

@@ -10,6 +10,7 @@ import {
 import { BUSINESS_INDEX_FILE_NAME, TILE_FILE_NAME } from '../dataFiles';
 import { openBaseMap, type BaseMap } from './baseMap';
 import { inspectExtract } from './inspectExtract';
+import { repairExtract } from './repairExtract';
 import { checkTilemaker, runTilemaker } from './tilemaker';
 import { writeTileFile } from './writeTileFile';
 
@@ -29,15 +30,16 @@ export interface DataBuildOptions {
 export async function buildDataDirectory(
   options: DataBuildOptions
 ): Promise<{ businessCount: number }> {
-  const { extractFile, dataDirectory, profileDirectory, onProgress } = options;
+  const { dataDirectory, profileDirectory, onProgress } = options;
   let baseMap: BaseMap | undefined;
   if (options.baseMapFile) baseMap = openBaseMap(options.baseMapFile, true);
   else await checkTilemaker(profileDirectory);
 
   onProgress('Checking the extract');
-  const { bounds } = await inspectExtract(extractFile);
+  const { bounds } = await inspectExtract(options.extractFile);
 
   return withWorkDirectory(dataDirectory, async workDirectory => {
+    const extractFile = await repairExtract(options.extractFile, workDirectory);
     const businessIndexFile = path.join(
       workDirectory,
       BUSINESS_INDEX_FILE_NAME
@@ -52,7 +54,7 @@ export async function buildDataDirectory(
       extractFile,
       bounds,
       profileDirectory,
-      workDirectory,
+      outputFile: path.join(workDirectory, 'base.mbtiles'),
       onProgress: percent => onProgress('Running tilemaker', percent),
     });
 

@@ -6,7 +6,6 @@ import {
 } from '@throughline/shared';
 import type { BusinessTile } from '../businesses';
 import { getCellOfPoint } from '../businesses/quadkey';
-import { createTileFeature } from './mapFeatures';
 import { GEOMETRY_TYPE, TILE_EXTENT, type Tile } from './vectorTile';
 
 /** A cell at this zoom is one unit of a business tile. */
@@ -15,11 +14,12 @@ const TILE_UNIT_ZOOM = BUSINESS_LAYER_ZOOM + Math.log2(TILE_EXTENT);
 export function createBusinessTile({ x, y, businesses }: BusinessTile): Tile {
   const features = businesses.map(business => {
     const cell = getCellOfPoint(toLonLat(business), TILE_UNIT_ZOOM);
-    return createTileFeature({
+    const point = { x: cell.x - x * TILE_EXTENT, y: cell.y - y * TILE_EXTENT };
+    return {
       type: GEOMETRY_TYPE.point,
-      tags: business,
-      geometry: [[cell.x - x * TILE_EXTENT, cell.y - y * TILE_EXTENT]],
-    });
+      properties: business,
+      geometry: [[point]],
+    };
   });
   return {
     z: BUSINESS_LAYER_ZOOM,

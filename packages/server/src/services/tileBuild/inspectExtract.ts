@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { boundingBoxSchema, type BoundingBox } from '@throughline/shared';
 import { z } from 'zod';
-import { MissingToolError, runTool } from './runTool';
+import { runTool, ToolExitError } from './runTool';
 
 const fileInfoSchema = z.object({
   header: z.object({ boxes: z.array(boundingBoxSchema) }),
@@ -21,15 +21,19 @@ export async function inspectExtract(
   if (!existsSync(extractFile)) {
     throw new Error(`${extractFile} does not exist`);
   }
+  if (!extractFile.endsWith('.pbf')) {
+    throw new Error(
+      `${extractFile} must be a .pbf file; "osmium cat" converts other formats`
+    );
+  }
   const output = await runTool('osmium', [
     'fileinfo',
     '--extended',
     '--no-crc',
     '--json',
-    '--input-format=pbf',
     path.resolve(extractFile),
   ]).catch((error: Error) => {
-    if (error instanceof MissingToolError) throw error;
+    if (!(error instanceof ToolExitError)) throw error;
     throw new Error(
       `${extractFile} is not a valid .osm.pbf file: ${error.message}`
     );

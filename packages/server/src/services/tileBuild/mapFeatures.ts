@@ -1,18 +1,16 @@
 // Cuts GeoJSON features into vector tiles.
-import { GeoJSONWrapper, type Feature } from '@maplibre/vt-pbf';
 import type { Geometry } from 'geojson';
-import GeoJSONVT from 'geojson-vt';
+import GeoJSONVT, { type LegacyFeature } from 'geojson-vt';
+import { TILE_BUFFER } from './clipping';
 import {
+  GEOMETRY_TYPE,
   MAX_TILE_ZOOM,
   TILE_EXTENT,
   type TileAddress,
-  type TileFeature,
   type TileLayers,
+  type TilePoint,
   type TileProperties,
 } from './vectorTile';
-
-/** In tile units, on each side. */
-export const TILE_BUFFER = 64;
 
 export interface MapFeature {
   layerName: string;
@@ -45,18 +43,20 @@ export function createTileCutter(features: readonly MapFeature[]): TileCutter {
     const tile = index.getTile(z, x, y);
     if (!tile?.features.length) return null;
     const layers: TileLayers = {};
-    for (const { id, ...clipped } of tile.features) {
-      const { layerName, minZoom, properties } = features[Number(id)]!;
+    for (const clipped of tile.features) {
+      const { layerName, minZoom, properties } = features[Number(clipped.id)]!;
       if (z < minZoom) continue;
-      (layers[layerName] ??= []).push(
-        createTileFeature({ ...clipped, tags: properties })
-      );
+      (layers[layerName] ??= []).push({
+        type: clipped.type,
+        properties,
+        geometry: convertGeometry(clipped),
+      });
     }
     return layers;
   };
 }
 
-/** Wraps a feature whose geometry is in tile units. */
-export function createTileFeature(feature: Feature): TileFeature {
-  return new GeoJSONWrapper([feature]).feature(0);
+function convertGeometry({ type, geometry }: LegacyFeature): TilePoint[][] {
+  const parts = type === GEOMETRY_TYPE.point ? [geometry] : geometry;
+  return parts.map(part => part.map(([x, y]) => ({ x, y })));
 }

@@ -6,22 +6,14 @@ import {
 } from '@throughline/shared';
 import { LAND_LAYER_NAME, loadAtlasFeatures } from './atlas';
 import type { BaseMap } from './baseMap';
-import {
-  createTileCutter,
-  createTileFeature,
-  TILE_BUFFER,
-  type MapFeature,
-} from './mapFeatures';
+import { subtractFromTile } from './clipping';
+import { createTileCutter, type MapFeature } from './mapFeatures';
 import {
   GEOMETRY_TYPE,
-  replaceProperties,
-  TILE_EXTENT,
   type Tile,
   type TileFeature,
   type TileLayers,
 } from './vectorTile';
-
-type Ring = [number, number][];
 
 export const MAX_OVERVIEW_ZOOM = 6;
 
@@ -86,7 +78,7 @@ function combineLayers(
     boundary = [],
     place: atlasPlaces = [],
   } = atlasLayers;
-  const water = [createOcean(land), ...lakes];
+  const water = [...createOcean(land), ...lakes];
   const atlasNames = new Set(atlasPlaces.map(place => place.properties.name));
   const basePlaces = (baseLayers.place ?? []).filter(
     place => !atlasNames.has(place.properties.name)
@@ -99,8 +91,8 @@ function combineLayers(
   };
   if (z === MAX_OVERVIEW_ZOOM) {
     layers[OVERVIEW_LAYER_NAME] = [
-      ...water.map(feature => replaceProperties(feature, { class: 'water' })),
-      ...boundary.map(line => replaceProperties(line, { class: 'boundary' })),
+      ...water.map(feature => ({ ...feature, properties: { class: 'water' } })),
+      ...boundary.map(line => ({ ...line, properties: { class: 'boundary' } })),
       ...overview,
     ];
   }
@@ -126,50 +118,27 @@ function createOverviewLayerFeatures(
 }
 
 /** Covers the atlas's coarse water where the base map has the exact coast. */
-function createLandMask(bounds: BoundingBox): MapFeature {
+function createLandMask([west, south, east, north]: BoundingBox): MapFeature {
+  const ring = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
   return {
     layerName: OVERVIEW_LAYER_NAME,
     minZoom: MAX_OVERVIEW_ZOOM,
     properties: { class: 'land' },
-    geometry: { type: 'Polygon', coordinates: [createBoxRing(bounds)] },
+    geometry: { type: 'Polygon', coordinates: [ring] },
   };
 }
 
-/** The tile's square, with every land mass as a hole. */
-function createOcean(land: TileFeature[]): TileFeature {
-  // The square is larger than the clipped land, so no hole touches its edge.
-  const low = -2 * TILE_BUFFER;
-  const high = TILE_EXTENT - low;
-  const reversedRings = land
-    .flatMap(feature => feature.loadGeometry())
-    .map(ring => ring.map(({ x, y }): [number, number] => [x, y]).reverse());
-  // A hole belongs to the outer ring before it, so inland seas come last.
-  const holes = reversedRings.filter(ring => !isOuterRing(ring));
-  const inlandSeas = reversedRings.filter(isOuterRing);
-  return createTileFeature({
-    type: GEOMETRY_TYPE.polygon,
-    tags: { class: 'ocean' },
-    geometry: [createBoxRing([low, low, high, high]), ...holes, ...inlandSeas],
-  });
-}
-
-/** An outer ring has a positive area by the shoelace formula. */
-function isOuterRing(ring: Ring): boolean {
-  let doubleArea = 0;
-  for (let index = 1; index < ring.length; index++) {
-    const [fromX, fromY] = ring[index - 1]!;
-    const [toX, toY] = ring[index]!;
-    doubleArea += fromX * toY - toX * fromY;
-  }
-  return doubleArea > 0;
-}
-
-function createBoxRing([minX, minY, maxX, maxY]: BoundingBox): Ring {
+/** Returns no feature for a tile that is all land. */
+function createOcean(land: TileFeature[]): TileFeature[] {
+  const geometry = subtractFromTile(land.flatMap(feature => feature.geometry));
+  if (geometry.length === 0) return [];
   return [
-    [minX, minY],
-    [maxX, minY],
-    [maxX, maxY],
-    [minX, maxY],
-    [minX, minY],
+    { type: GEOMETRY_TYPE.polygon, properties: { class: 'ocean' }, geometry },
   ];
 }

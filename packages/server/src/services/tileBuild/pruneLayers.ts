@@ -1,14 +1,17 @@
-// Removes the layers, features and attributes that the map style never draws.
+// Reduces a base map tile to the layers, features and attributes that the map
+// style draws.
 import { BASE_TILE_SCHEMA } from '@throughline/shared';
+import { clipFeature } from './clipping';
+import { stitchLines } from './stitchLines';
 import {
   GEOMETRY_TYPE,
-  replaceProperties,
   type TileFeature,
   type TileLayers,
   type TileProperties,
 } from './vectorTile';
 
 const STATE_ADMIN_LEVEL = 4;
+const LINE_LABEL_LAYERS = ['transportation_name', 'waterway'];
 
 /** Conditions that the schema's class lists cannot express, by layer. */
 const FEATURE_FILTERS: Record<string, (feature: TileFeature) => boolean> = {
@@ -23,24 +26,27 @@ const FEATURE_FILTERS: Record<string, (feature: TileFeature) => boolean> = {
     feature.type === GEOMETRY_TYPE.point && hasName(feature),
 };
 
-export function pruneLayers(layers: TileLayers): TileLayers {
+export function pruneLayers(layers: TileLayers, zoom: number): TileLayers {
   const prunedLayers: TileLayers = {};
   for (const [layerName, features] of Object.entries(layers)) {
     const schema = BASE_TILE_SCHEMA[layerName];
-    if (!schema) continue;
+    if (!schema || zoom < (schema.minZoom ?? 0)) continue;
     const { attributes, classes } = schema;
     const drawnFeatures = features
       .filter(
         ({ properties }) => classes?.includes(String(properties.class)) ?? true
       )
-      .map(feature =>
-        replaceProperties(
-          feature,
-          pickAttributes(feature.properties, attributes)
-        )
-      )
+      .map(feature => ({
+        ...clipFeature(feature),
+        properties: pickAttributes(feature.properties, attributes),
+      }))
+      .filter(feature => feature.geometry.length > 0)
       .filter(feature => FEATURE_FILTERS[layerName]?.(feature) ?? true);
-    prunedLayers[layerName] = mergeEqualFeatures(drawnFeatures);
+    prunedLayers[layerName] = mergeEqualFeatures(
+      LINE_LABEL_LAYERS.includes(layerName)
+        ? stitchLines(drawnFeatures)
+        : drawnFeatures
+    );
   }
   return prunedLayers;
 }
@@ -81,6 +87,6 @@ function mergeEqualFeatures(features: TileFeature[]): TileFeature[] {
   }
   return groups.map(group => ({
     ...group[0]!,
-    loadGeometry: () => group.flatMap(feature => feature.loadGeometry()),
+    geometry: group.flatMap(feature => feature.geometry),
   }));
 }

@@ -5,14 +5,8 @@ import { once } from 'node:events';
 /** Longer output is cut from the start, since progress lines are unbounded. */
 const MAX_OUTPUT_LENGTH = 65_536;
 
-export class MissingToolError extends Error {
-  constructor(command: string) {
-    super(
-      `${command} was not found on PATH; install it as docs/data.md states`
-    );
-    this.name = 'MissingToolError';
-  }
-}
+/** The tool ran and failed. */
+export class ToolExitError extends Error {}
 
 /** Resolves with the standard output. `onOutput` receives it in chunks. */
 export async function runTool(
@@ -35,12 +29,15 @@ export async function runTool(
 
   const [exitCode, signalName] = await once(child, 'close').catch(
     (error: NodeJS.ErrnoException) => {
-      throw error.code === 'ENOENT' ? new MissingToolError(command) : error;
+      if (error.code !== 'ENOENT') throw error;
+      throw new Error(
+        `${command} was not found on PATH; docs/data.md lists the required tools`
+      );
     }
   );
   if (exitCode !== 0) {
     const lastLines = errorOutput.trim().split('\n').slice(-5).join('\n');
-    throw new Error(
+    throw new ToolExitError(
       `${command} exited with ${signalName ?? `code ${exitCode}`}: ${lastLines}`
     );
   }

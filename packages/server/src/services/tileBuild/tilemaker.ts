@@ -26,9 +26,9 @@ export interface TilemakerOptions {
   extractFile: string;
   bounds: BoundingBox;
   profileDirectory: string;
-  /** Receives the base map and tilemaker's temporary files. */
-  workDirectory: string;
-  onProgress(percent: number): void;
+  /** Temporary files are written beside it. */
+  outputFile: string;
+  onProgress?(percent: number): void;
 }
 
 export async function checkTilemaker(profileDirectory: string): Promise<void> {
@@ -46,12 +46,12 @@ export async function runTilemaker({
   extractFile,
   bounds,
   profileDirectory,
-  workDirectory,
+  outputFile,
   onProgress,
 }: TilemakerOptions): Promise<BaseMap> {
   const config = await readAvailableConfig(profileDirectory);
+  const workDirectory = path.dirname(outputFile);
   const configFile = path.join(workDirectory, CONFIG_FILE_NAME);
-  const outputFile = path.join(workDirectory, 'base.mbtiles');
   await writeFile(configFile, JSON.stringify(config));
 
   await runTool(
@@ -64,12 +64,10 @@ export async function runTilemaker({
       `--bbox=${bounds.join(',')}`,
       // Keeps nodes and ways on disk instead of in memory.
       `--store=${path.join(workDirectory, 'store')}`,
-      // A cut extract has ways with missing node references.
-      '--skip-integrity',
     ],
     chunk => {
       const percent = parseProgressPercent(chunk);
-      if (percent !== null) onProgress(percent);
+      if (percent !== null) onProgress?.(percent);
     }
   );
   return openBaseMap(outputFile, 'ocean' in config.layers);
@@ -91,7 +89,7 @@ async function readAvailableConfig(
 }
 
 /** Counts reading the extract and writing the tiles as one half each. */
-export function parseProgressPercent(output: string): number | null {
+function parseProgressPercent(output: string): number | null {
   const writing = /writing tile (\d+) of (\d+) /.exec(output);
   if (writing) return 50 + (50 * Number(writing[1])) / Number(writing[2]);
   const reading = /Block (\d+)\/(\d+) /.exec(output);

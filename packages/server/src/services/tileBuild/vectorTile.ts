@@ -1,6 +1,6 @@
 // Decodes and encodes gzip-compressed Mapbox vector tiles.
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { VectorTile } from '@mapbox/vector-tile';
+import { VectorTile, type VectorTileLayer } from '@mapbox/vector-tile';
 import {
   fromVectorTileJs,
   type VectorTileFeatureLike,
@@ -19,8 +19,21 @@ export interface TileAddress {
   y: number;
 }
 
-export type TileFeature = VectorTileFeatureLike;
-export type TileProperties = TileFeature['properties'];
+/** Integers, from 0 to `TILE_EXTENT` inside the tile. */
+export interface TilePoint {
+  x: number;
+  y: number;
+}
+
+export type TileProperties = VectorTileFeatureLike['properties'];
+
+export interface TileFeature {
+  type: VectorTileFeatureLike['type'];
+  properties: TileProperties;
+  /** Points, lines, or outer rings that are each followed by their holes. */
+  geometry: TilePoint[][];
+}
+
 /** Features by layer name. */
 export type TileLayers = Record<string, TileFeature[]>;
 
@@ -31,40 +44,51 @@ export interface Tile extends TileAddress {
 export function decodeTile(gzipData: Buffer): TileLayers {
   const { layers } = new VectorTile(new PbfReader(gunzipSync(gzipData)));
   return Object.fromEntries(
-    Object.values(layers).map(layer => [
-      layer.name,
-      Array.from({ length: layer.length }, (_, index) => layer.feature(index)),
-    ])
+    Object.values(layers).map(layer => [layer.name, decodeLayer(layer)])
   );
+}
+
+function decodeLayer(layer: VectorTileLayer): TileFeature[] {
+  if (layer.extent !== TILE_EXTENT) {
+    throw new Error(
+      `the extent of layer ${layer.name} must be ${TILE_EXTENT}, received ${layer.extent}`
+    );
+  }
+  return Array.from({ length: layer.length }, (_, index) => {
+    const feature = layer.feature(index);
+    const { type, properties } = feature;
+    return { type, properties, geometry: feature.loadGeometry() };
+  });
 }
 
 /** Returns null when no layer has a feature. */
 export function encodeTile(layers: TileLayers): Buffer | null {
-  const encodedLayers: Record<string, VectorTileLayerLike> = {};
-  for (const [name, features] of Object.entries(layers)) {
-    if (!features[0]) continue;
-    encodedLayers[name] = {
-      name,
-      version: 2,
-      extent: features[0].extent,
-      length: features.length,
-      feature: index => features[index]!,
-    };
-  }
-  if (Object.keys(encodedLayers).length === 0) return null;
-  return gzipSync(fromVectorTileJs({ layers: encodedLayers }));
+  const entries = Object.entries(layers)
+    .filter(([, features]) => features.length > 0)
+    .map(([name, features]) => [name, wrapLayer(name, features)]);
+  if (entries.length === 0) return null;
+  return gzipSync(fromVectorTileJs({ layers: Object.fromEntries(entries) }));
 }
 
-/** A feature with the geometry of `feature`, other properties and no id. */
-export function replaceProperties(
-  feature: TileFeature,
-  properties: TileProperties
-): TileFeature {
+function wrapLayer(name: string, features: TileFeature[]): VectorTileLayerLike {
   return {
-    id: undefined,
-    type: feature.type,
-    extent: feature.extent,
-    properties,
-    loadGeometry: () => feature.loadGeometry(),
+    name,
+    version: 2,
+    extent: TILE_EXTENT,
+    length: features.length,
+    feature(index) {
+      const { type, properties, geometry } = features[index]!;
+      // The encoder reads only `x` and `y` of a point.
+      const points = geometry as ReturnType<
+        VectorTileFeatureLike['loadGeometry']
+      >;
+      return {
+        id: undefined,
+        type,
+        properties,
+        extent: TILE_EXTENT,
+        loadGeometry: () => points,
+      };
+    },
   };
 }

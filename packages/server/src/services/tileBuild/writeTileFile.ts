@@ -60,7 +60,10 @@ function* generateMapTiles({
   const lowZoomTiles: Tile[] = [];
   let readTileCount = 0;
   for (const baseTile of baseMap.readTiles()) {
-    const tile = { ...baseTile, layers: pruneLayers(baseTile.layers) };
+    const tile = {
+      ...baseTile,
+      layers: pruneLayers(baseTile.layers, baseTile.z),
+    };
     if (needsOverview && tile.z <= MAX_OVERVIEW_ZOOM) lowZoomTiles.push(tile);
     else yield tile;
     onProgress?.((100 * ++readTileCount) / baseMap.tileCount);
