@@ -47,6 +47,8 @@ body {
   position: absolute;
   top: 0;
   left: 0;
+  /* Leaflet gives the canvas a z-index of 100. */
+  z-index: 101;
   width: 56px;
   height: 56px;
   border-radius: 50%;

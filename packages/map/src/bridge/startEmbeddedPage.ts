@@ -100,6 +100,9 @@ export async function startEmbeddedPage(
 
   listenToApp(handleMessage);
   send({ type: 'pageReady' });
+  // The app assumes that a page starts online.
+  if (!connection.isOnline())
+    send({ type: 'connectivityChanged', isOnline: false });
 
   await view.whenLoaded;
   enableOfflineRecovery(connection);

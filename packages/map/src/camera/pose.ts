@@ -5,7 +5,6 @@ import {
   RADIANS_PER_DEGREE,
   type LonLat,
 } from '@throughline/shared';
-import { interpolateNumber, interpolateZoom } from 'd3-interpolate';
 
 export type Vector = [x: number, y: number];
 
@@ -41,6 +40,25 @@ function unprojectFromWorld([x, y]: Vector): LonLat {
   return [(x - 0.5) * 360, latitudeRad / RADIANS_PER_DEGREE];
 }
 
+export function interpolateNumber(
+  from: number,
+  to: number,
+  fraction: number
+): number {
+  return from + (to - from) * fraction;
+}
+
+export function interpolateVector(
+  from: Vector,
+  to: Vector,
+  fraction: number
+): Vector {
+  return [
+    interpolateNumber(from[0], to[0], fraction),
+    interpolateNumber(from[1], to[1], fraction),
+  ];
+}
+
 export function interpolateBearingDeg(
   fromDeg: number,
   toDeg: number,
@@ -49,24 +67,44 @@ export function interpolateBearingDeg(
   return (fromDeg + computeTurnAngleDeg(fromDeg, toDeg) * fraction + 360) % 360;
 }
 
-/** Zooms out on the way between distant poses, so that both stay in context. */
-export function interpolatePose(from: Pose, to: Pose, fraction: number): Pose {
-  // The interpolator treats a distance below 1e-6 as zero, so use fine units.
-  const unitsPerWorld = 2 ** 20;
-  const toView = ({ center, zoom }: Pose): [number, number, number] => {
-    const [x, y] = projectToWorld(center);
-    return [x * unitsPerWorld, y * unitsPerWorld, unitsPerWorld / 2 ** zoom];
-  };
-  const [x, y, width] = interpolateZoom(toView(from), toView(to))(fraction);
+/**
+ * The path of van Wijk and Nuij, "Smooth and efficient zooming and panning",
+ * which zooms out between distant views. This form is stable as `distance`
+ * approaches zero, where d3-interpolate's returns NaN.
+ */
+function interpolateFlight(
+  fromWidth: number,
+  toWidth: number,
+  distance: number,
+  fraction: number
+): { width: number; distanceFraction: number } {
+  const span = 2 * Math.max(distance, Number.EPSILON);
+  const widthTerm = toWidth ** 2 - fromWidth ** 2;
+  const start = -Math.asinh((widthTerm + span ** 2) / (2 * fromWidth * span));
+  const end = -Math.asinh((widthTerm - span ** 2) / (2 * toWidth * span));
+  const current = interpolateNumber(start, end, fraction);
+  const scale = fromWidth / Math.cosh(current);
   return {
-    center: unprojectFromWorld([x / unitsPerWorld, y / unitsPerWorld]),
-    zoom: Math.log2(unitsPerWorld / width),
+    width: scale * Math.cosh(start),
+    distanceFraction: (scale * Math.sinh(current - start)) / span,
+  };
+}
+
+export function interpolatePose(from: Pose, to: Pose, fraction: number): Pose {
+  const start = projectToWorld(from.center);
+  const end = projectToWorld(to.center);
+  const { width, distanceFraction } = interpolateFlight(
+    2 ** -from.zoom,
+    2 ** -to.zoom,
+    Math.hypot(end[0] - start[0], end[1] - start[1]),
+    fraction
+  );
+  return {
+    center: unprojectFromWorld(interpolateVector(start, end, distanceFraction)),
+    zoom: -Math.log2(width),
     bearingDeg: interpolateBearingDeg(from.bearingDeg, to.bearingDeg, fraction),
-    pitchDeg: interpolateNumber(from.pitchDeg, to.pitchDeg)(fraction),
-    offsetPx: [
-      interpolateNumber(from.offsetPx[0], to.offsetPx[0])(fraction),
-      interpolateNumber(from.offsetPx[1], to.offsetPx[1])(fraction),
-    ],
+    pitchDeg: interpolateNumber(from.pitchDeg, to.pitchDeg, fraction),
+    offsetPx: interpolateVector(from.offsetPx, to.offsetPx, fraction),
   };
 }
 

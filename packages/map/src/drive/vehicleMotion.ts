@@ -9,8 +9,11 @@ import {
   type LonLat,
   type MeasuredLine,
 } from '@throughline/shared';
-import { interpolateNumber } from 'd3-interpolate';
-import { interpolateBearingDeg } from '../camera/pose';
+import {
+  interpolateBearingDeg,
+  interpolateNumber,
+  interpolateVector,
+} from '../camera/pose';
 
 export interface VehicleState {
   point: LonLat;
@@ -49,8 +52,9 @@ function computeTargetZoom(progress: DriveProgress): number {
     (progress.speedMps - SLOW.speedMps) / (FAST.speedMps - SLOW.speedMps);
   const zoom = interpolateNumber(
     SLOW.zoom,
-    FAST.zoom
-  )(clamp(speedFraction, 0, 1));
+    FAST.zoom,
+    clamp(speedFraction, 0, 1)
+  );
   const isNearManeuver =
     progress.maneuverAlongM !== null &&
     progress.maneuverAlongM - progress.distanceAlongM < MANEUVER_APPROACH_M;
@@ -113,7 +117,7 @@ export function getVehicleState(
   if (nowMs >= startMs + durationMs) return to;
   const fraction = Math.max(0, nowMs - startMs) / durationMs;
   const mix = (start: number, end: number): number =>
-    interpolateNumber(start, end)(fraction);
+    interpolateNumber(start, end, fraction);
   const mixBearing = (startDeg: number, endDeg: number): number =>
     interpolateBearingDeg(startDeg, endDeg, fraction);
 
@@ -131,7 +135,7 @@ export function getVehicleState(
     };
   }
   return {
-    point: [mix(from.point[0], to.point[0]), mix(from.point[1], to.point[1])],
+    point: interpolateVector(from.point, to.point, fraction),
     headingDeg: mixBearing(from.headingDeg, to.headingDeg),
     cameraBearingDeg,
     cameraZoom,
@@ -164,12 +168,14 @@ export function planMotion(
   }
 
   if (previous.to.line === target.line) {
+    const isStationary = progress.speedMps < STATIONARY_SPEED_MPS;
     const isDrifting =
-      progress.speedMps < STATIONARY_SPEED_MPS &&
+      isStationary &&
       computeDistanceM(previous.to.point, target.point) < STATIONARY_DRIFT_M;
     if (isDrifting) return previous;
 
     const hasOvershot =
+      !isStationary &&
       target.line !== null &&
       target.distanceAlongM < from.distanceAlongM &&
       distanceM < MAX_OVERSHOOT_M;
@@ -179,7 +185,8 @@ export function planMotion(
   const elapsedS = (nowMs - previous.startMs) / 1000;
   const cameraZoom = interpolateNumber(
     from.cameraZoom,
-    target.cameraZoom
-  )(Math.min(2, elapsedS) * ZOOM_RATE_PER_S);
+    target.cameraZoom,
+    Math.min(2, elapsedS) * ZOOM_RATE_PER_S
+  );
   return { from, to: { ...target, cameraZoom }, startMs: nowMs, durationMs };
 }

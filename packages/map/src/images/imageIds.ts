@@ -6,6 +6,7 @@ const SEPARATOR = '|';
 
 export type ImageKind =
   | 'arrowHead'
+  | 'cityDot'
   | 'dot'
   | 'exit'
   | 'marker'

@@ -12,6 +12,7 @@ import {
 import { drawExitNumber, drawShield } from './shieldImages';
 import {
   drawArrowHead,
+  drawCityDot,
   drawNotCachedPattern,
   drawOneWayArrow,
   drawRouteLabel,
@@ -21,6 +22,7 @@ type DrawImage = (...values: string[]) => MapImage | Promise<MapImage>;
 
 const DRAW_FUNCTIONS: Record<ImageKind, DrawImage> = {
   arrowHead: drawArrowHead,
+  cityDot: drawCityDot,
   dot: drawResultDot,
   exit: drawExitNumber,
   marker: drawMarker,

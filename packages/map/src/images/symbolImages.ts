@@ -1,6 +1,7 @@
 // Arrows, the background of a route label, and the "Not cached" pattern.
 import { PRIMARY_COLOR } from '@throughline/shared';
 import {
+  createCircle,
   createContext,
   createRoundedRectangle,
   drawShape,
@@ -11,6 +12,16 @@ import {
 } from './canvas';
 
 export const MANEUVER_OUTLINE_COLOR = '#0B2B5C';
+
+export function drawCityDot(): MapImage {
+  const context = createContext(6, 6);
+  drawShape(context, createCircle(3, 1.6), {
+    fill: WHITE,
+    outline: '#565B66',
+    outlinePx: 1.1,
+  });
+  return { context };
+}
 
 export function drawOneWayArrow(): MapImage {
   const context = createContext(14, 8);

@@ -16,11 +16,11 @@ export type MeasuredRoute = RouteLine & { line: MeasuredLine };
 
 const SECTION_LENGTH_M = 5000;
 /** The part ahead that the tilted view shows, drawn in pieces of their own width. */
-const SCALED_LENGTH_M = 2000;
-const PIECE_LENGTH_M = 50;
+const SCALED_LENGTH_M = 4000;
+const PIECE_LENGTH_M = 100;
 const MIN_CONNECTOR_LENGTH_M = 8;
-const ARROW_TAIL_M = 35;
-const ARROW_TIP_M = 30;
+const ARROW_TAIL_M = 45;
+const ARROW_TIP_M = 35;
 const LABEL_SAMPLE_COUNT = 60;
 
 export function buildSectionFeatures(

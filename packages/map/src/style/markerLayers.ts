@@ -23,7 +23,13 @@ import { getCategoryLabelColor } from './palette';
 export const MARKER_SOURCE_IDS = ['results', 'pin', 'position'] as const;
 
 /** Layers whose features have the attributes of a place. */
-export const PLACE_LAYER_IDS = ['business', 'result-dot', 'result', 'pin'];
+export const PLACE_LAYER_IDS = [
+  'business',
+  'result-label',
+  'result-dot',
+  'result',
+  'pin',
+];
 
 const CATEGORY_FILTER: ExpressionSpecification = ['global-state', 'category'];
 
@@ -67,6 +73,19 @@ export const BUSINESS_LAYER: LayerSpecification = {
 };
 
 export const RESULT_LAYERS: LayerSpecification[] = [
+  // A layer of its own, so that a label gives way to every marker and dot.
+  {
+    id: 'result-label',
+    type: 'symbol',
+    source: 'results',
+    layout: {
+      ...LABEL_LAYOUT,
+      'symbol-sort-key': ['get', 'resultIndex'],
+      'text-size': 12,
+      'text-radial-offset': 1.5,
+    },
+    paint: buildLabelPaint(getCategoryLabelColor()),
+  },
   // A result whose marker loses a collision stays visible as this dot.
   {
     id: 'result-dot',
@@ -82,15 +101,10 @@ export const RESULT_LAYERS: LayerSpecification[] = [
     type: 'symbol',
     source: 'results',
     layout: {
-      ...LABEL_LAYOUT,
       'symbol-sort-key': ['get', 'resultIndex'],
       'icon-image': buildImageExpression('marker', ['get', 'category']),
-      'icon-padding': -2,
-      'text-size': 12,
-      'text-radial-offset': 1.5,
-      'text-optional': true,
+      'icon-padding': -3,
     },
-    paint: buildLabelPaint(getCategoryLabelColor()),
   },
 ];
 

@@ -8,7 +8,7 @@ import {
 import type { ExpressionSpecification } from 'maplibre-gl';
 
 /** `[light, dark]`. */
-const PALETTE = {
+export const PALETTE = {
   land: ['#F4F3F0', '#1F2329'],
   park: ['#D3EBC9', '#1F3329'],
   reserve: ['#E1EDD7', '#1F2B27'],
@@ -29,7 +29,7 @@ const PALETTE = {
   distantStreet: ['#E2E1DE', '#2C323A'],
   streetCasing: ['#DFDEDB', '#1F2329'],
   arterial: ['#FFFFFF', '#4D5663'],
-  distantArterial: ['#CDCFD4', '#3F4752'],
+  distantArterial: ['#C9CBD1', '#3F4752'],
   arterialCasing: ['#C9CBD1', '#1B1F24'],
   freeway: ['#B7C0CE', '#69778C'],
   distantFreeway: ['#A6B1C3', '#59667A'],
@@ -40,8 +40,8 @@ const PALETTE = {
   labelHalo: ['#FBFAF8', '#1A1D22'],
   placeLabel: ['#26282C', '#ECEEF2'],
   districtLabel: ['#676C78', '#A0A8B6'],
-  stateLabel: ['#756C85', '#9D98B0'],
-  roadLabel: ['#4B4F57', '#C9CFD9'],
+  stateLabel: ['#6F667F', '#9D98B0'],
+  roadLabel: ['#3F434B', '#D3D8E1'],
   streetLabel: ['#666A72', '#A9B1BD'],
   waterLabel: ['#23679E', '#7FB2E0'],
   parkLabel: ['#2F7036', '#84C292'],
@@ -52,7 +52,7 @@ const PALETTE = {
   routeCasing: ['#043E94', '#0B3D7A'],
   alternativeRoute: ['#9DC1F5', '#41699B'],
   alternativeRouteCasing: ['#5C8FD9', '#16304F'],
-  drivenRoute: ['#AEBBCE', '#4A5A70'],
+  drivenRoute: ['#8FA9D1', '#35517A'],
   routeLabel: ['#0761E0', '#FFFFFF'],
   notCached: ['#DEDEE1', '#303033'],
 } as const;

@@ -10,11 +10,13 @@ import {
   FEATURE_NAME,
   hasClass,
   interpolateByZoom,
+  IS_DRIVING,
   IS_POINT,
   MEDIUM_FONT,
   selectTileLayer,
   SEMIBOLD_FONT,
 } from './expressions';
+import { getImageId } from '../images/imageIds';
 import { getColor, type ColorName } from './palette';
 
 /** 1 is the largest. tilemaker ranks only countries. */
@@ -102,14 +104,14 @@ export const LANDMARK_LABEL_LAYERS: LayerSpecification[] = [
   buildLabelLayer({
     id: 'campus',
     tileLayer: 'poi',
-    filter: hasClass('college', 'school'),
+    filter: ['all', hasClass('college', 'school'), ['!', IS_DRIVING]],
     zoomRange: [15.5, 24],
     color: 'campusLabel',
   }),
   buildLabelLayer({
     id: 'park',
     tileLayer: 'poi',
-    filter: hasClass('park', 'cemetery'),
+    filter: ['all', hasClass('park', 'cemetery'), ['!', IS_DRIVING]],
     zoomRange: [14.5, 24],
     color: 'parkLabel',
   }),
@@ -144,10 +146,32 @@ export const CITY_LABEL_LAYER = buildSettlementLayer(
   [2, 13],
   'placeLabel',
   {
+    // A dot marks the city until its streets do.
+    'icon-image': ['step', ['zoom'], getImageId('cityDot'), 8, ''],
+    'text-variable-anchor-offset': [
+      'step',
+      ['zoom'],
+      [
+        'literal',
+        [
+          'bottom',
+          [0, -0.35],
+          'top',
+          [0, 0.35],
+          'left',
+          [0.5, 0],
+          'right',
+          [-0.5, 0],
+        ],
+      ],
+      8,
+      ['literal', ['center', [0, 0], 'bottom', [0, -0.6], 'top', [0, 0.6]]],
+    ],
+    'text-padding': 3,
     'text-size': interpolateByZoom([
       [2, scaleByRank(11, 9)],
-      [6, scaleByRank(16, 12)],
-      [11, scaleByRank(24, 18)],
+      [6, scaleByRank(16, 11)],
+      [11, scaleByRank(24, 15)],
     ]),
   }
 );
@@ -178,6 +202,6 @@ export const SETTLEMENT_LABEL_LAYERS: LayerSpecification[] = [
   buildSettlementLayer(['country'], [0, 4], 'stateLabel', {
     ...SPACED_CAPITALS,
     'text-max-width': 12,
-    'text-size': scaleByRank(13, 9),
+    'text-size': scaleByRank(12, 7),
   }),
 ];

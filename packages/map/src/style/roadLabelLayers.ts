@@ -37,19 +37,20 @@ function buildNameLayer(
     filter: ['all', IS_LINE, hasClass(...classes)],
     layout: {
       'symbol-placement': 'line',
-      'symbol-spacing': 320,
+      'symbol-spacing': 200,
       'text-field': STREET_NAME,
       'text-font': MEDIUM_FONT,
       'text-size': interpolateByZoom([
         [12, sizePx],
         [17, ['+', sizePx, ['case', IS_DRIVING, 4, 2.5]]],
       ]),
-      'text-max-angle': 30,
-      'text-padding': 4,
+      'text-max-angle': 38,
+      'text-padding': ['case', IS_DRIVING, 8, 1],
       // Upright in the tilted view.
       'text-pitch-alignment': 'viewport',
     },
-    paint: buildLabelPaint(getColor(color)),
+    // The wide halo keeps a name legible on the route line.
+    paint: { ...buildLabelPaint(getColor(color)), 'text-halo-width': 2 },
   };
 }
 
@@ -73,7 +74,7 @@ function buildShieldLayer(
         ['get', 'network']
       ),
       'icon-rotation-alignment': 'viewport',
-      'icon-padding': ['step', ['zoom'], 34, 13, 18],
+      'icon-padding': ['step', ['zoom'], 34, 13, 70],
     },
   };
 }
@@ -81,8 +82,13 @@ function buildShieldLayer(
 export const ROAD_NAME_LAYERS: LayerSpecification[] = [
   buildNameLayer(['minor'], 14, 'streetLabel', 9.5),
   buildNameLayer(['motorway'], 14, 'roadLabel', 10.5),
-  buildNameLayer(['tertiary'], 13, 'roadLabel', 10),
-  buildNameLayer(['secondary', 'primary', 'trunk'], 11, 'roadLabel', 10.5),
+  // One layer, since MapLibre joins the pieces of a street only within a layer.
+  buildNameLayer(
+    ['trunk', 'primary', 'secondary', 'tertiary'],
+    11,
+    'roadLabel',
+    10.5
+  ),
 ];
 
 export const SHIELD_LAYERS: LayerSpecification[] = [

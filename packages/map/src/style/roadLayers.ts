@@ -46,19 +46,19 @@ const ROAD_GROUPS: RoadGroup[] = [
   },
   {
     widthsByClass: {
-      tertiary: [0, 0, 0.4, 1.8, 4.6, 12, 60],
-      secondary: [0, 0.2, 1.1, 2.8, 6, 14, 68],
-      primary: [0, 0.6, 1.7, 3.6, 7, 16, 74],
+      tertiary: [0, 0, 0.3, 1.6, 4.6, 12, 60],
+      secondary: [0, 0.2, 0.9, 2.8, 6, 14, 68],
+      primary: [0, 0.6, 1.4, 3.4, 7, 16, 74],
     },
     color: 'arterial',
     casingColor: 'arterialCasing',
     distantColor: 'distantArterial',
-    casingZoom: 10.6,
+    casingZoom: 12,
   },
   {
     widthsByClass: {
-      trunk: [0.2, 0.9, 2, 3.4, 6.5, 15, 74],
-      motorway: [0.7, 1.7, 3, 4.4, 8, 18, 84],
+      trunk: [0.2, 0.9, 1.9, 3, 4.6, 13, 74],
+      motorway: [0.7, 1.7, 3, 4, 5.4, 16, 84],
     },
     color: 'freeway',
     casingColor: 'freewayCasing',

@@ -38,7 +38,7 @@ function buildRouteWidth(extraPx: number): ExpressionSpecification {
   return interpolateByZoom([
     [4, 3.5 + extraPx],
     [12, 5.5 + extraPx],
-    [15, ['*', ['+', ['case', IS_DRIVING, 10, 7], extraPx], scale]],
+    [14.5, ['*', ['+', ['case', IS_DRIVING, 10, 7], extraPx], scale]],
   ]);
 }
 
@@ -90,6 +90,7 @@ function buildManeuverHeadLayer(
       'icon-image': getImageId('arrowHead', part),
       'icon-rotate': ['get', 'bearingDeg'],
       'icon-rotation-alignment': 'map',
+      'icon-size': 1.15,
       'icon-allow-overlap': true,
     },
   };

@@ -1,32 +1,36 @@
-// Abbreviates a street name as US signs do: "West River Road" is "W River Rd".
-// It is an expression because labels are laid out in MapLibre's worker.
+// `abbreviateStreetName` as a style expression, since labels are laid out in
+// MapLibre's worker: "West River Road" is drawn as "W River Rd".
 import {
   DIRECTION_ABBREVIATIONS,
   STREET_TYPE_ABBREVIATIONS,
 } from '@throughline/shared';
-import type { ExpressionSpecification } from 'maplibre-gl';
+import type { ExpressionSpecification as Expression } from 'maplibre-gl';
 import { FEATURE_NAME } from './expressions';
 
-const DIRECTIONS = Object.fromEntries(DIRECTION_ABBREVIATIONS);
-const SUFFIXES = {
-  ...DIRECTIONS,
-  ...Object.fromEntries(STREET_TYPE_ABBREVIATIONS),
-};
+const DIRECTIONS: Expression = [
+  'literal',
+  Object.fromEntries(DIRECTION_ABBREVIATIONS),
+];
+const STREET_TYPES: Expression = [
+  'literal',
+  Object.fromEntries(STREET_TYPE_ABBREVIATIONS),
+];
 
-const WORDS: ExpressionSpecification = ['var', 'words'];
-const WORD_COUNT: ExpressionSpecification = ['length', WORDS];
-const LAST_INDEX: ExpressionSpecification = ['-', WORD_COUNT, 1];
+const WORDS: Expression = ['var', 'words'];
+const WORD_COUNT: Expression = ['length', WORDS];
+const FIRST_WORD: Expression = ['at', 0, WORDS];
+const LAST_WORD: Expression = ['at', ['-', WORD_COUNT, 1], WORDS];
+const PENULTIMATE_WORD: Expression = ['at', ['-', WORD_COUNT, 2], WORDS];
 
-function abbreviateWord(
-  index: number | ExpressionSpecification,
-  abbreviations: Record<string, string>
-): ExpressionSpecification {
-  const word: ExpressionSpecification = ['at', index, WORDS];
-  return ['coalesce', ['get', word, ['literal', abbreviations]], word];
+function abbreviateWord(word: Expression, table: Expression): Expression {
+  return ['coalesce', ['get', word, table], word];
 }
 
-/** In a name of two words the direction is the name: "North Street". */
-export const STREET_NAME: ExpressionSpecification = [
+function joinWords(...words: Expression[]): Expression {
+  return ['concat', ...words.flatMap(word => [' ', word]).slice(1)];
+}
+
+export const STREET_NAME: Expression = [
   'let',
   'words',
   ['split', FEATURE_NAME, ' '],
@@ -34,15 +38,24 @@ export const STREET_NAME: ExpressionSpecification = [
     'case',
     ['<', WORD_COUNT, 2],
     FEATURE_NAME,
+    // "North Street": the direction is the name.
+    ['all', ['==', WORD_COUNT, 2], ['has', LAST_WORD, STREET_TYPES]],
+    joinWords(FIRST_WORD, abbreviateWord(LAST_WORD, STREET_TYPES)),
+    // "East Broadway"
     ['==', WORD_COUNT, 2],
-    ['concat', ['at', 0, WORDS], ' ', abbreviateWord(1, SUFFIXES)],
-    [
-      'concat',
-      abbreviateWord(0, DIRECTIONS),
-      ' ',
-      ['join', ['slice', WORDS, 1, LAST_INDEX], ' '],
-      ' ',
-      abbreviateWord(LAST_INDEX, SUFFIXES),
-    ],
+    joinWords(abbreviateWord(FIRST_WORD, DIRECTIONS), LAST_WORD),
+    // "Rhode Island Avenue Northwest"
+    ['has', LAST_WORD, DIRECTIONS],
+    joinWords(
+      ['join', ['slice', WORDS, 0, -2], ' '],
+      abbreviateWord(PENULTIMATE_WORD, STREET_TYPES),
+      abbreviateWord(LAST_WORD, DIRECTIONS)
+    ),
+    // "West River Road"
+    joinWords(
+      abbreviateWord(FIRST_WORD, DIRECTIONS),
+      ['join', ['slice', WORDS, 1, -1], ' '],
+      abbreviateWord(LAST_WORD, STREET_TYPES)
+    ),
   ],
 ];
