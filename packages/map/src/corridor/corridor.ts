@@ -160,7 +160,11 @@ export function createCorridor({
 
     clear() {
       requestedRouteId = null;
-      return updateCache(cache => cache.clear());
+      return runInOrder(async () => {
+        const cache = (await storage)?.cache;
+        if (cache) await cache.clear();
+        else onStatusChange(null);
+      });
     },
   };
 }

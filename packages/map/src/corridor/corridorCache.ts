@@ -31,9 +31,24 @@ export function createCorridorCache({
   onStatusChange,
 }: CorridorCacheOptions): CorridorCache {
   let downloadController = new AbortController();
+  let reportedStatus: CorridorStatus | null = null;
 
-  function reportStatus(): void {
-    onStatusChange(storedCorridor.getStatus(connection.isOnline()));
+  function reportStatus(
+    status = storedCorridor.getStatus(connection.isOnline())
+  ): void {
+    reportedStatus = status;
+    onStatusChange(status);
+  }
+
+  /** One message per percent, rather than one per tile. */
+  function reportProgress(): void {
+    const status = storedCorridor.getStatus(connection.isOnline());
+    if (
+      status?.phase !== 'downloading' ||
+      computePercent(status) !== computePercent(reportedStatus)
+    ) {
+      reportStatus(status);
+    }
   }
 
   function restartDownload(): void {
@@ -49,13 +64,13 @@ export function createCorridorCache({
       storedCorridor,
       signal,
       onProgress() {
-        if (!signal.aborted) reportStatus();
+        if (!signal.aborted) reportProgress();
       },
     }).catch(() => {
       if (signal.aborted) return;
       controller.abort();
       const status = storedCorridor.getStatus(connection.isOnline());
-      onStatusChange(status && { ...status, phase: 'unavailable' });
+      reportStatus(status && { ...status, phase: 'unavailable' });
     });
   }
 
@@ -65,7 +80,7 @@ export function createCorridorCache({
       record?.routeId === routeId &&
       distanceAlongM >= record.plan.fromM + WINDOW_STEP_M &&
       connection.isOnline() &&
-      !storedCorridor.getStatus(true)?.isSavedToDestination
+      !reportedStatus?.isSavedToDestination
     );
   }
 
@@ -107,4 +122,9 @@ export function createCorridorCache({
       reportStatus();
     },
   };
+}
+
+function computePercent(status: CorridorStatus | null): number {
+  if (!status) return 0;
+  return Math.floor((100 * status.storedTileCount) / status.totalTileCount);
 }

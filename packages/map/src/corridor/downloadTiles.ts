@@ -6,7 +6,8 @@ import { fetchTile } from './fetchTile';
 import type { StoredCorridor } from './storedCorridor';
 import type { TileKey } from './tileGrid';
 
-export const DOWNLOAD_CONCURRENCY = 6;
+/** Keeps the link busy while other tiles wait for their write. */
+const DOWNLOAD_CONCURRENCY = 8;
 
 /** The delay doubles from `minTimeout` to `maxTimeout`, in milliseconds. */
 const RETRY_OPTIONS = {

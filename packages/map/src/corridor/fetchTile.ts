@@ -34,14 +34,26 @@ async function readTile(
   }
 
   const reader = response.body.getReader();
-  const chunks: BlobPart[] = [];
+  const chunks: Uint8Array[] = [];
   for (;;) {
     const { done, value } = await reader.read();
     if (done) break;
     chunks.push(value);
     reportProgress();
   }
-  const data = await new Blob(chunks).arrayBuffer();
+  const data = concatenateChunks(chunks);
   assertCompleteTile(data);
   return data;
+}
+
+function concatenateChunks(chunks: Uint8Array[]): ArrayBuffer {
+  const bytes = new Uint8Array(
+    chunks.reduce((sum, chunk) => sum + chunk.length, 0)
+  );
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes.buffer;
 }

@@ -6,13 +6,14 @@ import {
   listTileVisits,
   MAX_TILE_ZOOM,
   type TileKey,
+  type TileVisit,
 } from './tileGrid';
 
 export const MAX_CORRIDOR_LENGTH_M = 800_000;
 export const MAX_CORRIDOR_TILE_COUNT = 2500;
 
 /** Display zoom 12. A Leaflet zoom is one more than its data zoom. */
-export const MIN_DETAIL_ZOOM = 11;
+const MIN_DETAIL_ZOOM = 11;
 
 export const corridorPlanSchema = z.object({
   /** The section of the route that `tiles` covers. */
@@ -34,7 +35,10 @@ export function planCorridor(
   const plannedKeys = new Set<TileKey>();
 
   for (const visit of listTileVisits(line, fromM, untilM)) {
-    for (const key of listTilesAtAllZooms(visit.x, visit.y)) {
+    // Visits inside one tile of `MIN_DETAIL_ZOOM` have the same overview tiles.
+    const keys = listDetailTiles(visit);
+    if (!plannedKeys.has(keys.at(-1)!)) keys.push(...listOverviewTiles(visit));
+    for (const key of keys) {
       if (plannedKeys.has(key)) continue;
       plannedKeys.add(key);
       tiles.push({ key, neededFromM: visit.fromM });
@@ -60,22 +64,30 @@ export function truncatePlan(
   };
 }
 
-/**
- * A highest-zoom tile, its ancestors at the detail zooms, and the 2 x 2 tiles
- * around it at each overview zoom. Zoomed out, the buffer is only a few pixels
- * wide; half a tile (256 px or more) on each side fills the width of a phone.
- */
-function listTilesAtAllZooms(x: number, y: number): TileKey[] {
+/** The visited tile and its ancestors, from the highest zoom down. */
+function listDetailTiles({ x, y }: TileVisit): TileKey[] {
   const keys: TileKey[] = [];
-  for (let zoom = MAX_TILE_ZOOM; zoom >= 0; zoom--) {
+  for (let zoom = MAX_TILE_ZOOM; zoom >= MIN_DETAIL_ZOOM; zoom--) {
+    const shift = MAX_TILE_ZOOM - zoom;
+    keys.push(formatTileKey(zoom, x >> shift, y >> shift));
+  }
+  return keys;
+}
+
+/**
+ * The 2 x 2 tiles around the visited tile at each overview zoom. Zoomed out,
+ * the buffer is only a few pixels wide; half a tile (256 px or more) on each
+ * side fills the width of a phone.
+ */
+function listOverviewTiles({ x, y }: TileVisit): TileKey[] {
+  const keys: TileKey[] = [];
+  for (let zoom = MIN_DETAIL_ZOOM - 1; zoom >= 0; zoom--) {
     const scale = 2 ** (zoom - MAX_TILE_ZOOM);
-    const centerX = (x + 0.5) * scale;
-    const centerY = (y + 0.5) * scale;
-    const offsets = zoom >= MIN_DETAIL_ZOOM ? [0] : [-0.5, 0.5];
-    for (const offsetY of offsets) {
-      for (const offsetX of offsets) {
-        const column = Math.floor(centerX + offsetX);
-        keys.push(formatTileKey(zoom, column, Math.floor(centerY + offsetY)));
+    const cornerX = Math.round(x * scale);
+    const cornerY = Math.round(y * scale);
+    for (const row of [cornerY - 1, cornerY]) {
+      for (const column of [cornerX - 1, cornerX]) {
+        keys.push(formatTileKey(zoom, column, row));
       }
     }
   }

@@ -55,6 +55,27 @@ describe('eviction', () => {
     );
   });
 
+  test('selecting another route with no signal loses no tile', async () => {
+    const { page, network } = await setUpCachedRoute();
+    network.mode = 'down';
+    await page.cacheRoute(OTHER_ROUTE);
+    await page.cacheRoute(ROUTE);
+    expect(page.getStatus()).toMatchObject({
+      routeId: ROUTE.id,
+      phase: 'complete',
+    });
+  });
+
+  test('a route inside the previous corridor evicts the rest of it', async () => {
+    const { page, storage } = await setUpCachedRoute();
+    const shorterRoute = buildRoute('shorter', [
+      [0, 0],
+      [10_000, 0],
+    ]);
+    await page.cacheRoute(shorterRoute);
+    expect(storage.listTileKeys()).toEqual(listPlannedKeys(shorterRoute));
+  });
+
   test('a replaced download leaves no tile behind', async () => {
     const { storage, startPage } = setUpCorridor();
     const page = startPage();

@@ -22,7 +22,11 @@ export interface StoredCorridor {
   canStoreTile(key: TileKey): boolean;
   /** Evicts the farthest tiles if there is no other space for this one. */
   storeTile(key: TileKey, data: ArrayBuffer): Promise<void>;
-  /** Evicts the tiles that `plan` does not share with the previous one. */
+  /**
+   * The tiles that `plan` does not share with the previous one are evicted once
+   * it is complete or stores a tile. Selecting another route with no signal,
+   * and then the first one again, therefore loses nothing.
+   */
   replacePlan(routeId: string, plan: CorridorPlan): Promise<void>;
   deleteExpiredTiles(): Promise<void>;
   clear(): Promise<void>;
@@ -48,13 +52,12 @@ export async function loadStoredCorridor(
     return (planIndexes.get(key) ?? Infinity) < quotaLimitIndex;
   }
 
+  function listUnneededTiles(): TileKey[] {
+    return [...store.tiles.keys()].filter(key => !canStoreTile(key));
+  }
+
   function deleteUnneededTiles(): Promise<void> {
-    const unneededKeys = [...store.tiles]
-      .filter(
-        ([key, { fetchedAtMs }]) => !canStoreTile(key) || isExpired(fetchedAtMs)
-      )
-      .map(([key]) => key);
-    return store.deleteTiles(unneededKeys);
+    return store.deleteTiles(listUnneededTiles());
   }
 
   /** The index at which to cut the plan to free space for the tile at `index`. */
@@ -75,7 +78,9 @@ export async function loadStoredCorridor(
         return await write();
       } catch (error) {
         if (!isQuotaError(error)) throw error;
-        quotaLimitIndex = findCutIndex(index);
+        if (listUnneededTiles().length === 0) {
+          quotaLimitIndex = findCutIndex(index);
+        }
         await deleteUnneededTiles();
       }
     }
@@ -84,7 +89,6 @@ export async function loadStoredCorridor(
   async function saveRecord(nextRecord: CorridorRecord): Promise<void> {
     await store.deleteRecord();
     setRecord(nextRecord);
-    await deleteUnneededTiles();
     await writeWithinQuota(0, () => store.writeRecord(nextRecord));
   }
 
@@ -96,9 +100,11 @@ export async function loadStoredCorridor(
 
   async function storeTile(key: TileKey, data: ArrayBuffer): Promise<void> {
     const index = planIndexes.get(key) ?? Infinity;
+    await deleteUnneededTiles();
     while (record && canStoreTile(key) && exceedsSizeLimit(key, data)) {
       const plan = truncatePlan(record.plan, findCutIndex(index));
       await saveRecord({ ...record, plan });
+      await deleteUnneededTiles();
     }
     if (!canStoreTile(key)) return;
     await writeWithinQuota(index, () => store.writeTile(key, data));
@@ -110,10 +116,24 @@ export async function loadStoredCorridor(
     await deleteUnneededTiles();
   }
 
+  async function replacePlan(
+    routeId: string,
+    plan: CorridorPlan
+  ): Promise<void> {
+    quotaLimitIndex = Infinity;
+    await saveRecord({ routeId, createdAtMs: Date.now(), plan });
+    if (plan.tiles.every(({ key }) => store.tiles.has(key))) {
+      await deleteUnneededTiles();
+    }
+  }
+
   function deleteExpiredTiles(): Promise<void> {
-    return !record || isExpired(record.createdAtMs)
-      ? clear()
-      : deleteUnneededTiles();
+    if (!record || isExpired(record.createdAtMs)) return clear();
+    return store.deleteTiles(
+      [...store.tiles]
+        .filter(([, { fetchedAtMs }]) => isExpired(fetchedAtMs))
+        .map(([key]) => key)
+    );
   }
 
   function getStatus(isOnline: boolean): CorridorStatus | null {
@@ -152,11 +172,7 @@ export async function loadStoredCorridor(
         return canStoreTile(key) && Date.now() - fetchedAtMs > REFRESH_AGE_MS;
       }),
     storeTile: (key, data) => runExclusively(storeTile, key, data),
-    replacePlan: (routeId, plan) =>
-      runExclusively(() => {
-        quotaLimitIndex = Infinity;
-        return saveRecord({ routeId, createdAtMs: Date.now(), plan });
-      }),
+    replacePlan: (routeId, plan) => runExclusively(replacePlan, routeId, plan),
     deleteExpiredTiles: () => runExclusively(deleteExpiredTiles),
     clear: () => runExclusively(clear),
   };
