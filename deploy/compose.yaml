@@ -3,7 +3,6 @@
 name: throughline
 
 x-engine: &engine
-  image: throughline-engines
   build:
     context: ..
     dockerfile: deploy/engines/Dockerfile

@@ -8,7 +8,7 @@ import { Agent, fetch } from 'undici';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { readConfig } from '../../packages/server/src/config/environment';
 import { END, START, startTestServer } from '../server/fixtures';
-import { startHttpServer } from '../server/httpServer';
+import { findFreePort } from '../server/httpServer';
 import { buildServerBundle } from '../server/serverProcess';
 import { createTemporaryDirectory } from '../server/temporaryDirectory';
 
@@ -57,8 +57,7 @@ describe('compose.yaml', () => {
 /** Runs the Caddyfile on loopback, with a certificate from Caddy's own CA. */
 async function startCaddy(serverUrl: string) {
   const directory = createTemporaryDirectory();
-  const { port, close: releasePort } = await startHttpServer(() => {});
-  await releasePort();
+  const port = await findFreePort();
   const config = runJsonCommand('caddy adapt --config deploy/Caddyfile', {
     DOMAIN: 'localhost',
   });

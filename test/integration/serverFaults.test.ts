@@ -1,5 +1,8 @@
 // The production server process under engine faults, signals and crashes.
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { setTimeout as delay } from 'node:timers/promises';
+import { REQUEST_TIMEOUT_MS } from '@throughline/shared';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { SHARED_ROUTE } from '../fakeApi/fixtures';
 import { startFaultProxy } from '../server/faultProxy';
@@ -73,6 +76,20 @@ test('SIGTERM waits for a request in progress and exits with 0', async () => {
 
   expect((await (await response).json()).error).toBe('upstream_timeout');
   expect(exitCode).toBe(0);
+});
+
+test('closes a connection whose request body never arrives', async () => {
+  const { url } = await startTestServer();
+  const upload = request(`${url}/routes`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', 'content-length': 100 },
+    signal: AbortSignal.timeout(2 * REQUEST_TIMEOUT_MS),
+  });
+  upload.write('{');
+
+  const [error] = await once(upload, 'error');
+
+  expect(error.code).toBe('ECONNRESET');
 });
 
 test('every acknowledged link opens after SIGKILL under write load', async () => {

@@ -27,3 +27,10 @@ export async function startHttpServer(
       }),
   };
 }
+
+/** For a program that cannot report an ephemeral port. */
+export async function findFreePort(): Promise<number> {
+  const { port, close } = await startHttpServer(() => {});
+  await close();
+  return port;
+}

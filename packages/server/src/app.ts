@@ -33,6 +33,9 @@ import { tileRoutes } from './routes/tiles';
 import { createLogger, type Logger } from './services/logger';
 import type { Services } from './services/openServices';
 
+/** A body up to this size, such as a city route, is compressed without a stream. */
+const MAX_SYNC_COMPRESSION_BYTES = 64 * 1024;
+
 export interface AppOptions extends Services {
   /** The built map page. */
   pageDirectory: string;
@@ -64,6 +67,10 @@ export async function buildApp({
     trustProxy: trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    http: {
+      headersTimeout: REQUEST_TIMEOUT_MS,
+      connectionsCheckingInterval: 1000,
+    },
     return503OnClosing: false,
     routerOptions: { maxParamLength: MAX_API_URL_LENGTH },
     frameworkErrors: handleError,
@@ -85,6 +92,9 @@ export async function buildApp({
     await addRateLimit(api, rateLimits.api);
     await api.register(compress, {
       encodings: ['br', 'gzip'],
+      syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+      // The default level takes twice as long for a sixth fewer bytes.
+      zlibOptions: { level: 3 },
       globalDecompression: false,
     });
     await api.register(healthRoutes, { attribution: tileStore.attribution });

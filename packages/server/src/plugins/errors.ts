@@ -5,11 +5,16 @@ import {
   RequestError,
   type ApiErrorCode,
 } from '@throughline/shared';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type {
+  ConnectionError,
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+} from 'fastify';
 import { MAX_BODY_BYTES } from '../config/limits';
 import type { Logger } from '../services/logger';
 
-/** By convention, the status logged when the client has disconnected. */
+/** The conventional status for a response that the client no longer reads. */
 const CLIENT_CLOSED_STATUS = 499;
 
 // Fastify's own messages for these and other errors can quote the URL.
@@ -74,13 +79,15 @@ export function createErrorHandler(
   };
 }
 
-/** Answers a request that Node's HTTP parser refused. */
-export function handleClientError(_error: Error, socket: Socket): void {
-  if (socket.writable) {
+/** Closes a connection that timed out or that Node's HTTP parser refused. */
+export function handleClientError(
+  error: ConnectionError,
+  socket: Socket
+): void {
+  if (socket.writable && error.code !== 'ERR_HTTP_REQUEST_TIMEOUT') {
     const body = JSON.stringify({
       error: 'invalid_request',
-      message:
-        'the request must be complete HTTP with at most 16 kB of headers',
+      message: 'the request must be valid HTTP with at most 16 kB of headers',
     });
     socket.write(
       [

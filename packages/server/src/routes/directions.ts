@@ -18,6 +18,9 @@ export const directionsRoutes: FastifyPluginAsyncZod<{
   app.get(
     '/route',
     {
+      // The router builds each route from a validated response. Validating it
+      // again would take longer than serializing it.
+      serializerCompiler: () => body => JSON.stringify(body),
       schema: {
         summary: 'Find driving routes',
         querystring: z.object({

@@ -27,7 +27,7 @@ function formatPoint([lon, lat]: LonLat): string {
   return `${lon.toFixed(6)},${lat.toFixed(6)}`;
 }
 
-function buildOsrmPath(request: RouteRequest): string {
+export function buildOsrmPath(request: RouteRequest): string {
   const { start, stop, end, headingDeg, avoid } = request;
   const points = stop ? [start, stop, end] : [start, end];
   const radiusesM = points.map(() => SNAP_RADIUS_M);
