@@ -6,7 +6,6 @@ import {
   getPointAlong,
   measureLine,
   offsetPoint,
-  toCoordinates,
   type LonLat,
   type MeasuredLine,
   type PositionFix,
@@ -18,7 +17,7 @@ const CORNER_SPEED_MPS = 7;
 const CORNER_ANGLE_DEG = 45;
 /** The vehicle slows for a corner that it would reach within this time. */
 const CORNER_LOOKAHEAD_S = 2;
-const PARKED_FIX_COUNT = 5;
+const PARKED_FIX_COUNT = 15;
 /** Correlation of the position error between consecutive fixes. */
 const NOISE_CORRELATION = 0.9;
 
@@ -97,10 +96,12 @@ export function* simulateDrive(
         360) %
       360;
     const isMoving = speedMps > 0;
+    const [lon, lat] = isOutlier ? displacePoint(point, random) : point;
     yield {
       distanceAlongM,
       fix: {
-        ...toCoordinates(isOutlier ? displacePoint(point, random) : point),
+        lat,
+        lon,
         timestampMs,
         accuracyM: Math.max(5, noiseM),
         speedMps: isMoving
@@ -119,7 +120,8 @@ function* moveVehicle(
 ): Generator<VehicleState> {
   const { speedMps: cruiseSpeedMps, stopsPerKm = 0 } = options;
   let distanceAlongM = options.fromDistanceM ?? 0;
-  let speedMps = cruiseSpeedMps;
+  // A drive that starts partway along is already under way.
+  let speedMps = distanceAlongM > 0 ? cruiseSpeedMps : 0;
   let stopSecondsLeft = 0;
 
   while (distanceAlongM < line.lengthM) {

@@ -1,7 +1,6 @@
 // An endpoint can lie away from the road, as in a parking lot. The straight
 // line between the two, its access path, counts as part of the route.
 import {
-  computeDistanceM,
   getPointAlong,
   measureLine,
   projectOntoSegment,
@@ -11,8 +10,6 @@ import {
 import { getLeg } from './routeIndex';
 import type { GuidanceState } from './state';
 
-/** A first fix this near the requested start is taken as the true start. */
-const MAX_START_SHIFT_M = 200;
 /** Progress into a leg at which its first access path no longer counts. */
 const DEPARTURE_LENGTH_M = 60;
 /** Distance from a leg's end at which its last access path starts to count. */
@@ -21,17 +18,6 @@ const APPROACH_LENGTH_M = 300;
 /** The requested point at which the current leg ends. */
 export function getLegTarget({ route, isStopAhead }: GuidanceState): LonLat {
   return toLonLat(isStopAhead && route.stop ? route.stop : route.end);
-}
-
-/** Moves the first access path's start to the driver's first known position. */
-export function adoptFirstPosition(
-  state: GuidanceState,
-  point: LonLat
-): GuidanceState {
-  const isNearStart =
-    state.accessPoint !== null &&
-    computeDistanceM(state.accessPoint, point) <= MAX_START_SHIFT_M;
-  return isNearStart ? { ...state, accessPoint: point } : state;
 }
 
 /** Distance from `point` to the nearest access path that counts, or Infinity. */

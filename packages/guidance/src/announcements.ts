@@ -2,14 +2,15 @@
 // stages, each spoken at most once: at 800 m, at 150 m, and at the maneuver.
 import { clamp, METERS_PER_MILE, type Step } from '@throughline/shared';
 import {
+  appendLength,
   composeChain,
   composeStretch,
   composeWarning,
-  formatSpokenDistance,
+  isRenaming,
   listChainedSteps,
   needsNoWarning,
 } from './phrases';
-import { getStepLengthM } from './routeIndex';
+import { getLeg, getStepLengthM } from './routeIndex';
 import type { GuidanceState, GuidanceUpdate } from './state';
 import { getDistanceToManeuverM } from './stepProgress';
 
@@ -103,7 +104,7 @@ function composeOpening(approach: Approach): Line | null {
   if (distanceM <= speedMps * REACTION_TIME_S) return null;
   if (distanceM <= computeFinalDistanceM(approach))
     return composeFinalLine(approach);
-  if (distanceM >= LONG_STRETCH_M) return composeDueLine(approach, STAGE.none);
+  if (distanceM >= LONG_STRETCH_M) return composeStretchLine(approach);
 
   // This line replaces a warning that would follow it at once.
   const distanceAfterLineM =
@@ -124,7 +125,7 @@ function composeDeparture({ state, currentStep, distanceM }: Approach): Line {
   const { spokenInstruction } = currentStep;
   if (distanceM >= LONG_STRETCH_M) {
     return {
-      text: `${spokenInstruction} for ${formatSpokenDistance(distanceM)}`,
+      text: appendLength(spokenInstruction, distanceM),
       stageCount: STAGE.stretch,
     };
   }
@@ -141,10 +142,8 @@ function composeDueLine(approach: Approach, stageCount: number): Line | null {
   const { currentStep, targetStep, distanceM } = approach;
   if (distanceM <= 0) return null;
   if (stageCount < STAGE.stretch && distanceM >= LONG_STRETCH_M) {
-    return {
-      text: composeStretch(currentStep, distanceM),
-      stageCount: STAGE.stretch,
-    };
+    // The line for a renaming has already given the length.
+    return isRenaming(currentStep) ? null : composeStretchLine(approach);
   }
   if (distanceM <= computeFinalDistanceM(approach)) {
     return stageCount < STAGE.final ? composeFinalLine(approach) : null;
@@ -159,6 +158,13 @@ function composeDueLine(approach: Approach, stageCount: number): Line | null {
     };
   }
   return null;
+}
+
+function composeStretchLine({ currentStep, distanceM }: Approach): Line {
+  return {
+    text: composeStretch(currentStep, distanceM),
+    stageCount: STAGE.stretch,
+  };
 }
 
 /** True at the fix nearest to `warningM`, and for a while after it. */
@@ -203,12 +209,15 @@ function composeFinalLine({
   // An arrival is announced when it happens.
   if (targetStep.maneuver === 'arrive') return null;
   // A driver who has not set off has just heard this maneuver in the departure.
-  if (
-    speedMps === 0 &&
-    state.announcement.opening === null &&
-    state.stepIndex === 0
-  )
-    return null;
+  const hasSetOff =
+    state.distanceAlongM > getLeg(state.routeIndex, state.isStopAhead).startM;
+  if (!hasSetOff && !state.announcement.opening) return null;
+  if (isRenaming(targetStep) && targetStep.distanceM >= LONG_STRETCH_M) {
+    return {
+      text: appendLength(targetStep.spokenInstruction, targetStep.distanceM),
+      stageCount: STAGE.final,
+    };
+  }
   const stepDurationS =
     getStepLengthM(state.routeIndex, state.stepIndex) / speedMps;
   return {
@@ -231,6 +240,7 @@ function computeFinalDistanceM({ targetStep, speedMps }: Approach): number {
   );
   const afterCrossStreetM =
     (targetStep.crossStreetDistanceM ?? Infinity) - CROSS_STREET_HALF_WIDTH_M;
-  const lastChanceM = speedMps * REACTION_TIME_S;
+  // The line stays due for long enough that one of two fixes triggers it.
+  const lastChanceM = speedMps * 2 * FIX_INTERVAL_S;
   return Math.min(leadM, Math.max(afterCrossStreetM, lastChanceM));
 }

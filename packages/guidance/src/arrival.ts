@@ -12,6 +12,8 @@ const ARRIVAL_DISTANCE_M = 25;
 const ARRIVAL_DISTANCE_BEFORE_TURN_M = 10;
 const PARKING_SPEED_MPS = 3;
 const PARKING_DISTANCE_M = 40;
+/** The most route that a driver who is parked on it may leave undriven. */
+const PARKING_REMAINDER_M = 60;
 
 export function detectArrival(
   state: GuidanceState,
@@ -64,7 +66,7 @@ function isParkedAtTarget(
     computeDistanceM(point, getPointAlong(line, endM))
   );
   if (targetDistanceM > PARKING_DISTANCE_M) return false;
-  if (endM - state.distanceAlongM <= PARKING_DISTANCE_M) return true;
+  if (endM - state.distanceAlongM <= PARKING_REMAINDER_M) return true;
 
   const roadDistanceM = computeDistanceM(
     point,

@@ -1,5 +1,5 @@
 // Keeps the drive going on the clock alone while no fix arrives.
-import { MIN_MOVING_SPEED_MPS } from './motion';
+import { isMoving } from './motion';
 import { getLeg } from './routeIndex';
 import type { GuidanceState } from './state';
 import { moveProgress } from './stepProgress';
@@ -7,8 +7,8 @@ import { moveProgress } from './stepProgress';
 const FIX_TIMEOUT_MS = 8000;
 /** A browser may report nothing while the position does not change. */
 const STATIONARY_FIX_TIMEOUT_MS = 30_000;
-/** Longer than the usual interval between fixes. */
-const MIN_ESTIMATE_MS = 1500;
+/** The usual interval between fixes. */
+const MIN_ESTIMATE_MS = 1000;
 const MAX_ESTIMATE_MS = 180_000;
 /** An estimate stops this far short of the leg's end; only a fix arrives. */
 const ARRIVAL_MARGIN_M = 50;
@@ -16,8 +16,7 @@ const ARRIVAL_MARGIN_M = 50;
 export function advanceWithoutFix(state: GuidanceState): GuidanceState {
   const { motion, routeIndex, confirmedAlongM } = state;
   const elapsedMs = state.timestampMs - state.lastFixAtMs;
-  const isStationary =
-    motion !== null && motion.speedMps < MIN_MOVING_SPEED_MPS;
+  const isStationary = motion !== null && !isMoving(motion);
   const isSearchingForGps =
     elapsedMs >= (isStationary ? STATIONARY_FIX_TIMEOUT_MS : FIX_TIMEOUT_MS);
   const nextState =

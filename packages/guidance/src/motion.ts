@@ -8,7 +8,7 @@ import {
 } from '@throughline/shared';
 
 /** Below this speed a receiver's heading is noise. */
-export const MIN_MOVING_SPEED_MPS = 2;
+const MIN_MOVING_SPEED_MPS = 2;
 /** Displacement that exceeds GPS noise, for deriving speed and heading. */
 const MIN_BASELINE_M = 25;
 const HISTORY_LENGTH = 10;
@@ -34,6 +34,10 @@ export interface Motion extends TimedPoint {
   isOutlier: boolean;
   /** Recent fixes that were not outliers, newest first. */
   history: TimedPoint[];
+}
+
+export function isMoving({ speedMps }: Motion): boolean {
+  return speedMps >= MIN_MOVING_SPEED_MPS;
 }
 
 export function computeMotion(
@@ -63,7 +67,8 @@ export function computeMotion(
     ? null
     : (readHeadingDeg(fix) ?? derived?.headingDeg ?? null);
   return {
-    ...current,
+    point: current.point,
+    timestampMs: fix.timestampMs,
     accuracyM: fix.accuracyM,
     speedMps,
     headingDeg,

@@ -4,7 +4,6 @@ import {
   METERS_PER_MILE,
   type Step,
 } from '@throughline/shared';
-import { getStepLengthM } from './routeIndex';
 import type { GuidanceState } from './state';
 
 /** A maneuver nearer than this to the one before is announced with it. */
@@ -29,12 +28,20 @@ export function formatSpokenDistance(distanceM: number): string {
   return miles < 1.75 ? 'a mile and a half' : `${Math.round(miles)} miles`;
 }
 
-/** Whether following the road is enough, or an earlier line already covers it. */
-export function needsNoWarning({ type, modifier = 'straight' }: Step): boolean {
-  if (type === 'exit roundabout' || type === 'exit rotary') return true;
-  const isRenaming = type === 'new name' || type === 'notification';
+/** Whether the road only changes its name, with nothing for the driver to do. */
+export function isRenaming({ type, modifier = 'straight' }: Step): boolean {
+  const isSameRoad = type === 'new name' || type === 'notification';
   return (
-    isRenaming && (modifier === 'straight' || modifier.startsWith('slight'))
+    isSameRoad && (modifier === 'straight' || modifier.startsWith('slight'))
+  );
+}
+
+/** A roundabout's exit is already part of the warnings for its entry. */
+export function needsNoWarning(step: Step): boolean {
+  return (
+    isRenaming(step) ||
+    step.type === 'exit roundabout' ||
+    step.type === 'exit rotary'
   );
 }
 
@@ -43,26 +50,19 @@ export function listChainedSteps(
   { route, routeIndex }: GuidanceState,
   stepIndex: number
 ): Step[] {
+  const { steps } = route;
   const { maneuverAlongM } = routeIndex;
   const chainedSteps: Step[] = [];
-  let previousIndex = stepIndex;
-  for (
-    let index = stepIndex + 1;
-    route.steps[index - 1]!.maneuver !== 'arrive';
-    index++
-  ) {
-    const step = route.steps[index];
-    if (!step) break;
-    const gapM = maneuverAlongM[index]! - maneuverAlongM[previousIndex]!;
-    if (gapM >= (chainedSteps.length === 0 ? CHAIN_DISTANCE_M : BRIEF_STEP_M))
-      break;
+  let limitM = maneuverAlongM[stepIndex]! + CHAIN_DISTANCE_M;
+  for (let index = stepIndex + 1; index < steps.length; index++) {
+    const step = steps[index]!;
+    const isNextLeg = step.maneuver === 'depart';
+    if (isNextLeg || maneuverAlongM[index]! >= limitM) break;
     if (needsNoWarning(step)) continue;
     chainedSteps.push(step);
-    previousIndex = index;
-    const getsOwnLine = getStepLengthM(routeIndex, index - 1) >= BRIEF_STEP_M;
-    if (getsOwnLine || chainedSteps.length === MAX_CHAINED_COUNT) break;
+    limitM = maneuverAlongM[index]! + BRIEF_STEP_M;
   }
-  return chainedSteps;
+  return chainedSteps.slice(0, MAX_CHAINED_COUNT);
 }
 
 /** "Turn left onto A Street, then turn right". */
@@ -80,12 +80,19 @@ export function composeWarning(distanceM: number, instruction: string): string {
   return `In ${formatSpokenDistance(distanceM)}, ${lowercaseFirst(instruction)}`;
 }
 
+/** "Head north on Main Street for 3 miles". */
+export function appendLength(instruction: string, lengthM: number): string {
+  return `${instruction} for ${formatSpokenDistance(lengthM)}`;
+}
+
 export function composeStretch(
   { spokenStreet }: Step,
   distanceM: number
 ): string {
-  const road = spokenStreet ? ` on ${spokenStreet}` : '';
-  return `Continue${road} for ${formatSpokenDistance(distanceM)}`;
+  return appendLength(
+    spokenStreet ? `Continue on ${spokenStreet}` : 'Continue',
+    distanceM
+  );
 }
 
 export function composeArrival(

@@ -8,7 +8,7 @@ import { getLeg } from './routeIndex';
 import type { Anchor, GuidanceState } from './state';
 import { confirmProgress } from './stepProgress';
 
-export const OFF_ROUTE_DISTANCE_M = 60;
+const OFF_ROUTE_DISTANCE_M = 60;
 const OFF_ROUTE_FIX_COUNT = 3;
 /** Less than the off-route distance, so that the two states do not alternate. */
 const REJOIN_DISTANCE_M = 40;

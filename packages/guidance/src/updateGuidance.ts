@@ -1,19 +1,16 @@
 // The transition function: (state, input) -> (state, events).
-import type { PositionFix, Route } from '@throughline/shared';
-import { adoptFirstPosition } from './accessPaths';
+import type { Route } from '@throughline/shared';
+
 import { announceManeuver } from './announcements';
-import { detectArrival } from './arrival';
+import { applyFix } from './applyFix';
 import { listChangeEvents } from './changeEvents';
 import { advanceWithoutFix } from './deadReckoning';
-import { computeMotion, MIN_MOVING_SPEED_MPS } from './motion';
+import { isMoving } from './motion';
 import { IDLE_REROUTE, requestRerouteIfDue, settleReroute } from './rerouting';
 import { startGuidance } from './startGuidance';
 import type { GuidanceState, GuidanceUpdate } from './state';
 import { trackMotion } from './tracking';
 import type { GuidanceInput } from './types';
-
-/** A coarser fix comes from cell towers or Wi-Fi, and cannot identify a road. */
-const MAX_ACCURACY_M = 100;
 
 export function updateGuidance(
   previous: GuidanceState,
@@ -48,38 +45,10 @@ function applyInput(state: GuidanceState, input: GuidanceInput): GuidanceState {
       return { ...state, reroute: settleReroute(state) };
     case 'routeReplaced':
       // The vehicle moved on while the request was pending.
-      return state.motion ? trackMotion(state, state.motion) : state;
+      return state.motion && isMoving(state.motion)
+        ? trackMotion(state, state.motion)
+        : state;
   }
-}
-
-function applyFix(state: GuidanceState, fix: PositionFix): GuidanceState {
-  if (!isUsableFix(state, fix)) return state;
-  const motion = computeMotion(state.motion, fix);
-  const tracked = trackMotion(
-    state.motion ? state : adoptFirstPosition(state, motion.point),
-    motion
-  );
-  const next = detectArrival(
-    {
-      ...tracked,
-      motion,
-      lastFixAtMs: state.timestampMs,
-      isSearchingForGps: false,
-    },
-    motion
-  );
-  const hasRejoined = state.isOffRoute && !next.isOffRoute;
-  return hasRejoined ? { ...next, reroute: settleReroute(next) } : next;
-}
-
-function isUsableFix(
-  { motion, isSearchingForGps }: GuidanceState,
-  fix: PositionFix
-): boolean {
-  if (fix.accuracyM > MAX_ACCURACY_M) return false;
-  if (!motion || fix.timestampMs > motion.timestampMs) return true;
-  // If only older fixes arrive until the timeout, the receiver's clock moved back.
-  return isSearchingForGps && fix.timestampMs < motion.timestampMs;
 }
 
 function applyConnectivity(
@@ -100,7 +69,7 @@ function replaceRoute(state: GuidanceState, route: Route): GuidanceState {
     state;
   const started = startGuidance(route, { timestampMs, isOnline });
   // "Head north" means nothing to a driver who is already under way.
-  const isMoving = motion !== null && motion.speedMps >= MIN_MOVING_SPEED_MPS;
+  const opening = motion && isMoving(motion) ? 'update' : 'departure';
   return {
     ...started,
     motion,
@@ -109,7 +78,7 @@ function replaceRoute(state: GuidanceState, route: Route): GuidanceState {
     reroute: settleReroute(state),
     announcement: {
       ...started.announcement,
-      opening: isMoving ? 'update' : 'departure',
+      opening,
     },
   };
 }

@@ -44,9 +44,15 @@ export function mapOsrmStep(
   const hasSign = maneuver !== 'arrive';
   const refs = signage.refs.length > 0 ? signage.refs : signage.destinationRefs;
   const lanes = step.intersections[0]?.lanes ?? [];
+  const wording = composeWording(context);
   return {
-    ...composeWording(context),
-    ...position,
+    instruction: wording.instruction,
+    spokenInstruction: wording.spokenInstruction,
+    spokenAction: wording.spokenAction,
+    street: wording.street,
+    spokenStreet: wording.spokenStreet,
+    location: position.location,
+    geometryIndex: position.geometryIndex,
     maneuver,
     distanceM: step.distance,
     durationS: step.duration,

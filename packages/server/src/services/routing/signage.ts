@@ -16,6 +16,7 @@ export interface Signage {
 
 /** How many later steps decide which of several route numbers is followed. */
 const LOOKAHEAD_STEP_COUNT = 3;
+const MAX_SLIP_LANE_LENGTH_M = 200;
 
 export function isSameRoute(first: RoadRef, second: RoadRef): boolean {
   return (
@@ -27,7 +28,13 @@ export function isSameRoute(first: RoadRef, second: RoadRef): boolean {
 
 /** Returns one `Signage` for each of `steps`. */
 export function readSignage(steps: OsrmStep[]): Signage[] {
-  const signages = steps.map(readStepSignage);
+  const signages = steps
+    .map(readStepSignage)
+    .map((signage, index, all) =>
+      isUnsignedLink(signage, steps[index]!, steps[index + 1])
+        ? signToward(signage, all[index + 1]!)
+        : signage
+    );
   return signages.map((signage, index) => {
     const previous = signages[index - 1];
     const following = signages.slice(
@@ -68,6 +75,30 @@ function readStepSignage(step: OsrmStep): Signage {
     destinationRefs: destinations.flatMap(text => parseRoadRef(text) ?? []),
     destinationNames: destinations.filter(text => !parseRoadRef(text)),
     exitNumbers: splitList(step.exits, /[,;]/),
+  };
+}
+
+/** A ramp or slip lane with no mapped sign, which runs into the next road. */
+function isUnsignedLink(
+  signage: Signage,
+  step: OsrmStep,
+  nextStep: OsrmStep | undefined
+): boolean {
+  if (signage.name || step.ref || step.destinations) return false;
+  if (!nextStep || nextStep.maneuver.type === 'arrive') return false;
+  const { type, modifier = '' } = step.maneuver;
+  const isSlipLane =
+    /^(turn|fork)$/.test(type) &&
+    modifier.startsWith('slight') &&
+    step.distance <= MAX_SLIP_LANE_LENGTH_M;
+  return isSlipLane || type.endsWith('ramp');
+}
+
+function signToward(link: Signage, road: Signage): Signage {
+  return {
+    ...link,
+    destinationRefs: road.name ? [] : road.refs,
+    destinationNames: road.name ? [road.name] : [],
   };
 }
 
