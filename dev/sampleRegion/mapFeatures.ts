@@ -10,8 +10,9 @@ import {
   type PlanPoint,
 } from './plan';
 import {
+  COMMERCIAL_AREAS,
   GROUNDS,
-  listRuralAreas,
+  listNaturalAreas,
   NEIGHBORHOODS,
   RAILWAY_Y,
   RIVER_NAME,
@@ -132,7 +133,15 @@ function createTerrainFeatures(): MapFeature[] {
       { class: 'rail' },
       projectLine(railway)
     ),
-    ...listRuralAreas().map(({ isLake, ring }) =>
+    ...COMMERCIAL_AREAS.map(box =>
+      createFeature(
+        'landuse',
+        11,
+        { class: 'retail' },
+        projectPolygon(traceBox(box))
+      )
+    ),
+    ...listNaturalAreas().map(({ isLake, ring }) =>
       isLake
         ? createFeature('water', 8, { class: 'lake' }, projectPolygon(ring))
         : createFeature('landcover', 8, { class: 'wood' }, projectPolygon(ring))

@@ -18,6 +18,11 @@ export interface Grounds {
   box: PlanBox;
 }
 
+interface NaturalArea {
+  isLake: boolean;
+  ring: PlanPoint[];
+}
+
 export const GROUNDS: Grounds[] = [
   { name: 'Courthouse Square', kind: 'park', box: [10, 10, 110, 110] },
   { name: 'Founders Park', kind: 'park', box: [-470, 250, -250, 470] },
@@ -56,6 +61,29 @@ export const NEIGHBORHOODS: { name: string; center: PlanPoint }[] = [
   { name: 'Southgate', center: [0, -1980] },
 ];
 
+export const COMMERCIAL_AREAS: PlanBox[] = [
+  [-720, -720, 2400, -600],
+  [720, -600, 2400, -480],
+  [-720, -1560, 2400, -1440],
+];
+
+/** Woods around the two towns. Each larger one has a lake at its centre. */
+const TOWN_WOODS: { center: PlanPoint; radiusM: number }[] = [
+  { center: [300, 2600], radiusM: 520 },
+  { center: [2700, 4300], radiusM: 1500 },
+  { center: [3200, 900], radiusM: 480 },
+  { center: [1650, -2350], radiusM: 500 },
+  { center: [-1950, 2050], radiusM: 300 },
+  { center: [-4800, 2300], radiusM: 1400 },
+  { center: [-3600, -3600], radiusM: 1300 },
+  { center: [5200, -4600], radiusM: 1900 },
+  { center: [-7000, 8000], radiusM: 2600 },
+  { center: [9500, 7500], radiusM: 2300 },
+  { center: [SECOND_TOWN_X - 500, 950], radiusM: 400 },
+  { center: [SECOND_TOWN_X + 2100, -400], radiusM: 1000 },
+];
+const MIN_LAKE_WOOD_RADIUS_M = 1000;
+
 /** Runs from south to north, and crosses the ferry's line at its middle. */
 export function traceRiver(eastOffsetM = 0): PlanPoint[] {
   return listRange(-30_000, 30_000, 60).map(y => {
@@ -72,12 +100,12 @@ export function traceRiverBand(widthM: number): PlanPoint[] {
   return [...eastBank, ...traceRiver(-widthM / 2).reverse(), eastBank[0]!];
 }
 
-/** An irregular outline whose shape depends only on its centre. */
+/** An irregular outline whose shape depends only on its arguments. */
 export function traceNaturalArea(
   center: PlanPoint,
   radiusM: number
 ): PlanPoint[] {
-  const phase = center[0] + center[1];
+  const phase = center[0] + center[1] + radiusM;
   return traceRing(
     center,
     48,
@@ -90,8 +118,22 @@ export function traceNaturalArea(
   );
 }
 
+export function listNaturalAreas(): NaturalArea[] {
+  const woods = TOWN_WOODS.map(({ center, radiusM }) => ({
+    isLake: false,
+    ring: traceNaturalArea(center, radiusM),
+  }));
+  const lakes = TOWN_WOODS.filter(
+    wood => wood.radiusM >= MIN_LAKE_WOOD_RADIUS_M
+  ).map(({ center, radiusM }) => ({
+    isLake: true,
+    ring: traceNaturalArea(center, radiusM / 3),
+  }));
+  return [...woods, ...lakes, ...listHighwayAreas()];
+}
+
 /** Woods and lakes on alternating sides of the highway, clear of its roads. */
-export function listRuralAreas(): { isLake: boolean; ring: PlanPoint[] }[] {
+function listHighwayAreas(): NaturalArea[] {
   return listRange(4500, SECOND_TOWN_X, 7000).map((x, index) => {
     const radiusM = 300 + 70 * (index % 5);
     const y = index % 2 === 0 ? 1.5 * radiusM : -1400 - 1.5 * radiusM;

@@ -23,8 +23,14 @@ const CITY_SIZES = [
   { minPopulation: 50_000, minZoom: 5 },
   { minPopulation: 10_000, minZoom: 6 },
 ];
-/** A city this close to a larger one has no label of its own. */
+/** A city this close to a larger one is a suburb, and only a large one is labelled. */
 const MIN_CITY_SEPARATION_M = 20_000;
+const MIN_SUBURB_POPULATION = 250_000;
+const SUBURB_MIN_ZOOM = 6;
+/** GeoNames' feature code for a part of a city. */
+const CITY_SECTION_CODE = 'PPLX';
+/** A duplicate of Lexington, and two hamlets with a wrong population. */
+const ERRONEOUS_CITY_NAMES = ['Lexington-Fayette', 'Ironville', 'Meads'];
 const LABEL_PRECISION_DEG = 0.02;
 const SHORT_COUNTRY_NAMES: Record<string, string> = {
   'United States of America': 'United States',
@@ -143,7 +149,10 @@ function createCityLabels(cities: City[]): MapFeature[] {
   const labels: MapFeature[] = [];
   const labelledPoints: LonLat[] = [];
   const citiesBySize = cities
-    .filter(city => city.country === 'US')
+    .filter(
+      city => city.country === 'US' && city.featureCode !== CITY_SECTION_CODE
+    )
+    .filter(city => !ERRONEOUS_CITY_NAMES.includes(city.name))
     .sort((first, second) => second.population - first.population);
 
   for (const { name, population, loc } of citiesBySize) {
@@ -155,11 +164,11 @@ function createCityLabels(cities: City[]): MapFeature[] {
     const isSuburb = labelledPoints.some(
       other => computeDistanceM(point, other) < MIN_CITY_SEPARATION_M
     );
-    if (isSuburb) continue;
+    if (isSuburb && population < MIN_SUBURB_POPULATION) continue;
     labelledPoints.push(point);
     labels.push({
       layerName: 'place',
-      minZoom: CITY_SIZES[sizeIndex]!.minZoom,
+      minZoom: isSuburb ? SUBURB_MIN_ZOOM : CITY_SIZES[sizeIndex]!.minZoom,
       properties: { class: 'city', name, rank: sizeIndex + 1 },
       geometry: { type: 'Point', coordinates: point },
     });

@@ -31,9 +31,11 @@ const CONTIGUOUS_STATES_CORNERS: LonLat[] = [
   [-68.8, 44.8],
 ];
 
-export function isRegional({ bounds }: BaseMap): boolean {
-  return !CONTIGUOUS_STATES_CORNERS.every(corner =>
-    isInsideBox(corner, bounds)
+/** Whether the base map can draw the whole country with its coasts. */
+export function hasOwnOverview({ bounds, hasCoastline }: BaseMap): boolean {
+  return (
+    hasCoastline &&
+    CONTIGUOUS_STATES_CORNERS.every(corner => isInsideBox(corner, bounds))
   );
 }
 

@@ -37,7 +37,7 @@ const BASE_FEATURES = [
 const directory = mkdtempSync(path.join(tmpdir(), 'tile-file-'));
 afterAll(() => rmSync(directory, { recursive: true }));
 
-async function writeStore(name, bounds) {
+async function writeStore(name, { bounds, hasCoastline }) {
   const cutTile = createTileCutter(
     BASE_FEATURES.map(feature => ({ ...feature, minZoom: 0 }))
   );
@@ -49,7 +49,7 @@ async function writeStore(name, bounds) {
   await writeTileFile({
     baseMap: {
       bounds,
-      hasCoastline: false,
+      hasCoastline,
       tileCount: tiles.length,
       readTiles: () => tiles,
     },
@@ -101,7 +101,10 @@ function containsPoint({ type, coordinates }, [lon, lat]) {
 describe('the tiles of a region', () => {
   let store;
   beforeAll(async () => {
-    store = await writeStore('region', [-111.2, 32, -110.7, 32.4]);
+    store = await writeStore('region', {
+      bounds: [-111.2, 32, -110.7, 32.4],
+      hasCoastline: false,
+    });
     return () => store.close();
   });
 
@@ -161,7 +164,10 @@ describe('the tiles of a region', () => {
 
 describe('the tiles of the whole country', () => {
   it('take nothing from the atlas', async () => {
-    const store = await writeStore('country', [-180, 15, 180, 73]);
+    const store = await writeStore('country', {
+      bounds: [-180, 15, 180, 73],
+      hasCoastline: true,
+    });
     expect(readNames(store, 'place', TUCSON, 6)).toEqual(['Tucson']);
     store.close();
   });

@@ -14,7 +14,7 @@ import { createBusinessTile } from './businessTiles';
 import { createMbtilesWriter } from './mbtilesWriter';
 import {
   createOverviewTiles,
-  isRegional,
+  hasOwnOverview,
   MAX_OVERVIEW_ZOOM,
 } from './overviewTiles';
 import { pruneLayers } from './pruneLayers';
@@ -56,7 +56,7 @@ function* generateMapTiles({
   baseMap,
   onProgress,
 }: TileFileOptions): Generator<Tile> {
-  const needsOverview = isRegional(baseMap);
+  const needsOverview = !hasOwnOverview(baseMap);
   const lowZoomTiles: Tile[] = [];
   let readTileCount = 0;
   for (const baseTile of baseMap.readTiles()) {
