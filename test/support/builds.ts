@@ -5,9 +5,18 @@ import { rename } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import retry from 'p-retry';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const VITE_COMMAND = path.join(ROOT_DIRECTORY, 'node_modules/.bin/vite');
+
+/** Vite refuses to build while another process is building the same project. */
+const WAIT_FOR_OTHER_BUILD = {
+  shouldRetry: (error: Error) => error.message.includes('another Vite build'),
+  retries: 60,
+  minTimeout: 3000,
+  factor: 1,
+};
 
 const CONFIG_FILES = {
   productionPage: 'packages/map/vite.config.ts',
@@ -37,10 +46,20 @@ export async function ensureBuild(
 
   // A child process, since Vitest's NODE_ENV would select React's slow build.
   const partialDirectory = mkdtempSync(`${outputDirectory}-`);
-  await promisify(execFile)(
-    VITE_COMMAND,
-    ['build', '--config', CONFIG_FILES[target], '--outDir', partialDirectory],
-    { cwd: ROOT_DIRECTORY, env: { ...process.env, NODE_ENV: 'production' } }
+  await retry(
+    () =>
+      promisify(execFile)(
+        VITE_COMMAND,
+        [
+          'build',
+          '--config',
+          CONFIG_FILES[target],
+          '--outDir',
+          partialDirectory,
+        ],
+        { cwd: ROOT_DIRECTORY, env: { ...process.env, NODE_ENV: 'production' } }
+      ),
+    WAIT_FOR_OTHER_BUILD
   );
   await rename(partialDirectory, outputDirectory);
   return outputDirectory;

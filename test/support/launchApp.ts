@@ -23,6 +23,8 @@ export interface LaunchOptions extends Partial<DeviceState> {
   /** Screenshots need 2. Software rendering is much faster at the default. */
   deviceScaleFactor?: number;
   isMotionReduced?: boolean;
+  /** JavaScript that runs first in every frame. */
+  initScript?: string;
 }
 
 /** Resolves as the app starts, before the map has loaded. */
@@ -38,6 +40,7 @@ export async function launchApp(
     timeMs,
     deviceScaleFactor = 0.5,
     isMotionReduced = true,
+    initScript,
     ...device
   }: LaunchOptions = {}
 ): Promise<AppDriver> {
@@ -64,6 +67,7 @@ export async function launchApp(
   await page.addInitScript(
     `window.phoneOptions = ${JSON.stringify(phoneOptions)}`
   );
+  if (initScript) await page.addInitScript(initScript);
   await page.goto(`${server.url}${PREVIEW_PATH}screen.html`, {
     waitUntil: 'domcontentloaded',
   });

@@ -17,7 +17,7 @@ body,
   scrollbar-width: none;
 }
 
-input:focus {
+:focus {
   outline: none;
 }
 

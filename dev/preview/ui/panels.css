@@ -1,7 +1,7 @@
 /* The layout of the preview, and the panels beside the phone. */
 .workbench {
   display: grid;
-  grid-template: 100vh / 300px minmax(0, 900px) 300px;
+  grid-template: 100vh / 300px minmax(0, max-content) 300px;
   justify-content: center;
   padding-inline: 20px;
 }
@@ -28,6 +28,7 @@
 
 .card {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 10px;
   padding: 14px 16px;
   border-radius: 16px;

@@ -4,7 +4,7 @@
   place-content: center;
   min-width: 0;
   min-height: 0;
-  overflow: hidden;
+  padding-inline: 32px;
 }
 
 .phone-body {

@@ -1,0 +1,15 @@
+// Every scene, in the order in which a user meets it.
+import type { Scenes } from '../scene';
+import { linkScenes } from './links';
+import { mapScenes } from './map';
+import { searchScenes } from './search';
+import { settingsScenes } from './settings';
+import { startupScenes } from './startup';
+
+export const SCENES: Scenes = {
+  ...startupScenes,
+  ...mapScenes,
+  ...searchScenes,
+  ...linkScenes,
+  ...settingsScenes,
+};
