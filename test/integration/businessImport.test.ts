@@ -42,6 +42,13 @@ it('imports nodes, ways and relations from a cut extract', async () => {
   expect(businesses.map(({ id }) => id).sort()).toEqual(['n4', 'r1', 'w1']);
 });
 
+it('imports an extract without a business', async () => {
+  const file = path.join(createTemporaryDirectory(), 'empty.opl');
+  writeFileSync(file, 'n1 Tamenity=bench x-98 y38.5\n');
+  const index = await importExtract(file);
+  expect([...index.iterateTiles()]).toEqual([]);
+});
+
 it('finds a business in another region, with its time zone', async () => {
   const index = await importSandy();
   const [match] = index.findPlaces({ words: ['safway'], center: SANDY });

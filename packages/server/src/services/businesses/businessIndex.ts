@@ -11,7 +11,8 @@ import {
   type PlaceMatch,
   type PlaceQuery,
 } from './placeMatcher';
-import { getCellOfKey, KEY_ZOOM } from './quadkey';
+import { KEY_ZOOM } from './quadkey';
+import { getCellOfRowid } from './rowid';
 import { INDEX_FORMAT_VERSION } from './schema';
 
 export interface BusinessTile {
@@ -32,15 +33,15 @@ const MEMORY_MAP_BYTES = 2 ** 31;
 
 function* iterateTiles(database: Database.Database): Iterable<BusinessTile> {
   const rows = database
-    .prepare<[], { key: number; rank: number; placeJson: string }>(
-      'SELECT key, rank, place_json AS placeJson FROM places ORDER BY key'
+    .prepare<[], { rowid: number; rank: number; placeJson: string }>(
+      'SELECT rowid, rank, place_json AS placeJson FROM places ORDER BY rowid'
     )
     .iterate();
   let tile: BusinessTile | undefined;
-  for (const { key, rank, placeJson } of rows) {
+  for (const { rowid, rank, placeJson } of rows) {
     const place: Place = JSON.parse(placeJson);
     if (!place.category) continue;
-    const cell = getCellOfKey(key);
+    const cell = getCellOfRowid(rowid);
     const x = cell.x >> (KEY_ZOOM - BUSINESS_LAYER_ZOOM);
     const y = cell.y >> (KEY_ZOOM - BUSINESS_LAYER_ZOOM);
     if (tile?.x !== x || tile.y !== y) {

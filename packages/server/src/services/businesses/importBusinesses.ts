@@ -9,6 +9,7 @@ import Database from 'better-sqlite3';
 import { isInUnitedStates } from '../coverage';
 import { createGazetteerWriter } from './gazetteerWriter';
 import { createPlaceRecord } from './placeRecord';
+import { getCategoryCode, toRowid } from './rowid';
 import { INDEX_SCHEMA } from './schema';
 import { createStagingTable, type StagingTable } from './stagingTable';
 import { listTerms } from './terms';
@@ -50,7 +51,7 @@ function writePlaces(
   for (const { key, record } of stagingTable.iterateInKeyOrder()) {
     // Places at the same position take consecutive keys.
     previousKey = Math.max(key, previousKey + 1);
-    const rowid = BigInt(previousKey);
+    const rowid = toRowid(previousKey, getCategoryCode(record.place.category));
     insertPlace.run(rowid, record.rank, JSON.stringify(record.place));
     insertTerms.run(rowid, listTerms(record).join(' '));
     if (record.place.category) businessCount++;

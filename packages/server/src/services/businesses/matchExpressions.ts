@@ -6,6 +6,7 @@ import {
   type Category,
 } from '@throughline/shared';
 import {
+  KIND_MARKER,
   listNameKeys,
   MAX_NAME_PREFIX_LENGTH,
   toCategoryTerm,
@@ -35,12 +36,19 @@ function matchAll(expressions: string[]): string {
   return `(${expressions.join(' AND ')})`;
 }
 
-export function restrictToCategory(
+/**
+ * Replaces each kind term by its twin for `category`. "pizza" among gas stations
+ * then reads the few that sell pizza instead of every pizzeria in the country.
+ */
+export function restrictKindsToCategory(
   expression: string,
   category: Category | undefined
 ): string {
   if (!category) return expression;
-  return matchAll([`(${expression})`, matchCategory(category)]);
+  return expression.replaceAll(
+    KIND_MARKER,
+    toCategoryTerm(category) + KIND_MARKER
+  );
 }
 
 /** The category that `words` are the label of, which is what a chip sends. */

@@ -4,7 +4,6 @@ import {
   isInsideBox,
   MAX_SEARCH_RESULTS,
   toLonLat,
-  type Category,
   type Place,
 } from '@throughline/shared';
 import type { Database } from 'better-sqlite3';
@@ -17,9 +16,9 @@ import {
   matchNameWithTypo,
   matchWords,
   matchWordsWithTypo,
-  restrictToCategory,
+  restrictKindsToCategory,
 } from './matchExpressions';
-import { prepareNearestKeys, type SearchArea } from './nearestKeys';
+import { prepareNearestRowids, type SearchScope } from './nearestRowids';
 import { openVocabulary } from './vocabulary';
 
 /** Lower is better. */
@@ -35,10 +34,9 @@ export const MATCH_QUALITY = {
 /** Any match within this distance ranks above a better match beyond it. */
 export const NEARBY_RADIUS_M = 80_000;
 
-export interface PlaceQuery extends SearchArea {
+export interface PlaceQuery extends SearchScope {
   /** At least one word, from `splitWords`. */
   words: string[];
-  category?: Category;
 }
 
 export interface PlaceMatch {
@@ -49,6 +47,14 @@ export interface PlaceMatch {
 
 export function isNearby({ distanceM }: { distanceM: number }): boolean {
   return distanceM <= NEARBY_RADIUS_M;
+}
+
+export function isExact({ quality }: PlaceMatch): boolean {
+  return quality === MATCH_QUALITY.exact;
+}
+
+export function hasMatchingName({ quality }: PlaceMatch): boolean {
+  return quality <= MATCH_QUALITY.namePrefix;
 }
 
 export function hasTypo({ quality }: { quality: number }): boolean {
@@ -66,41 +72,42 @@ function compareMatches(first: PlaceMatch, second: PlaceMatch): number {
 export function preparePlaceMatcher(
   database: Database
 ): (query: PlaceQuery) => PlaceMatch[] {
-  const iterateNearestKeys = prepareNearestKeys(database);
+  const iterateNearestRowids = prepareNearestRowids(database);
   const vocabulary = openVocabulary(database);
   const selectPlace = database
-    .prepare<[number], string>('SELECT place_json FROM places WHERE key = ?')
+    .prepare<[number], string>('SELECT place_json FROM places WHERE rowid = ?')
     .pluck();
 
   return ({ words, category, center, bbox, radiusM = Infinity }) => {
-    const matchesByKey = new Map<number, PlaceMatch>();
+    const matchesByRowid = new Map<number, PlaceMatch>();
     let nearbyCount = 0;
     let hasLiteralMatch = false;
 
     /** Adds the nearest matches that can still be among the results. */
     function collectMatches(quality: number, expression: string | null): void {
       if (!expression || nearbyCount >= MAX_SEARCH_RESULTS) return;
-      const isFull = (): boolean => matchesByKey.size >= MAX_SEARCH_RESULTS;
+      const isFull = (): boolean => matchesByRowid.size >= MAX_SEARCH_RESULTS;
       // A distant correction is noise once the text matches as it was typed.
       const isNearbyOnly =
         isFull() || (hasTypo({ quality }) && hasLiteralMatch);
-      const keys = iterateNearestKeys(
-        restrictToCategory(expression, category),
+      const rowids = iterateNearestRowids(
+        restrictKindsToCategory(expression, category),
         {
           center,
           bbox,
+          category,
           radiusM: isNearbyOnly ? Math.min(radiusM, NEARBY_RADIUS_M) : radiusM,
         }
       );
-      for (const key of keys) {
-        if (matchesByKey.has(key)) continue;
-        const place: Place = JSON.parse(selectPlace.get(key)!);
+      for (const rowid of rowids) {
+        if (matchesByRowid.has(rowid)) continue;
+        const place: Place = JSON.parse(selectPlace.get(rowid)!);
         const point = toLonLat(place);
         if (bbox && !isInsideBox(point, bbox)) continue;
 
         const distanceM = computeDistanceM(center, point);
         const match = { place, quality, distanceM };
-        matchesByKey.set(key, match);
+        matchesByRowid.set(rowid, match);
         hasLiteralMatch ||= !hasTypo(match);
         if (isNearby(match)) nearbyCount++;
         if (isNearby(match) ? nearbyCount >= MAX_SEARCH_RESULTS : isFull()) {
@@ -123,7 +130,7 @@ export function preparePlaceMatcher(
       collectMatches(nameWithTypo, matchNameWithTypo(words, vocabulary));
       collectMatches(wordsWithTypo, matchWordsWithTypo(words, vocabulary));
     }
-    return [...matchesByKey.values()]
+    return [...matchesByRowid.values()]
       .sort(compareMatches)
       .slice(0, MAX_SEARCH_RESULTS);
   };

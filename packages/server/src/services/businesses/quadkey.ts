@@ -1,5 +1,5 @@
-// The spatial index: a linear quadtree over Web Mercator tiles. A place's rowid
-// is its position on the Z-order curve, so every tile is one range of rowids.
+// The spatial index: a linear quadtree over Web Mercator tiles. A place's key is
+// its position on the Z-order curve, so every tile is one range of keys.
 import {
   computeDistanceM,
   RADIANS_PER_DEGREE,
@@ -13,8 +13,8 @@ export interface Cell {
   y: number;
 }
 
-/** 52 bits, which a number holds exactly. A cell is at most 0.6 m wide. */
-export const KEY_ZOOM = 26;
+/** 50 bits, so that a number holds a rowid exactly. A cell is at most 1.2 m wide. */
+export const KEY_ZOOM = 25;
 
 export function getCellOfPoint([lon, lat]: LonLat, zoom: number): Cell {
   const mercatorY = Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE));

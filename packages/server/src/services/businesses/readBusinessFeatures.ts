@@ -51,6 +51,8 @@ export async function* readBusinessFeatures(
     ]);
 
     for await (const line of createInterface(createReadStream(featureFile))) {
+      // An export without features is one empty line.
+      if (!line) continue;
       const { geometry, properties } = JSON.parse(line);
       const { '@type': type, '@id': id, ...tags } = properties;
       yield { id: `${type[0]}${id}`, tags, geometry };

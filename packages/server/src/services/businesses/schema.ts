@@ -7,9 +7,9 @@ export const INDEX_FORMAT_VERSION = 1;
 export const INDEX_SCHEMA = `
   PRAGMA user_version = ${INDEX_FORMAT_VERSION};
 
-  -- The key is a quadkey, and is also the rowid of place_terms.
+  -- places and place_terms share their rowids.
   CREATE TABLE places (
-    key INTEGER PRIMARY KEY, rank INTEGER NOT NULL, place_json TEXT NOT NULL
+    rowid INTEGER PRIMARY KEY, rank INTEGER NOT NULL, place_json TEXT NOT NULL
   );
   CREATE VIRTUAL TABLE place_terms USING fts5(
     terms, content = '', detail = none, columnsize = 0,

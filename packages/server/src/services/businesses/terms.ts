@@ -10,6 +10,7 @@ export const MAX_NAME_PREFIX_LENGTH = 12;
 
 /** The first characters that separate the types of term. */
 export const TERM_MARKERS = '=^#@%';
+export const KIND_MARKER = '#';
 
 export const toNameTerm = (nameKey: string): string => `=${nameKey}`;
 export const toNamePrefixTerm = (nameKey: string): string =>
@@ -17,7 +18,7 @@ export const toNamePrefixTerm = (nameKey: string): string =>
 export const toWordPrefixTerm = (word: string): string =>
   word.slice(0, MAX_WORD_PREFIX_LENGTH);
 export const toKindTerm = (word: string): string =>
-  `#${stemWord(getCanonicalWord(word))}`;
+  KIND_MARKER + stemWord(getCanonicalWord(word));
 export const toStreetTerm = (word: string): string =>
   `@${getCanonicalWord(word)}`;
 export const toCategoryTerm = (category: Category): string => `%${category}`;
@@ -43,7 +44,11 @@ export function listTerms({ place, names, kindWords }: PlaceRecord): string[] {
       terms.add(toNameTerm(nameKey));
     }
   }
-  if (place.category) terms.add(toCategoryTerm(place.category));
+  if (place.category) {
+    const categoryTerm = toCategoryTerm(place.category);
+    terms.add(categoryTerm);
+    for (const word of kindWords) terms.add(categoryTerm + toKindTerm(word));
+  }
   if (place.address) {
     const street = splitWords(place.address.replace(/^\d\S*\s/, ''));
     for (const word of parseStreetName(street).baseWords) {

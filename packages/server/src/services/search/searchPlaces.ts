@@ -23,7 +23,7 @@ import {
   listLocatedQueries,
   searchIndex,
   searchIndexByName,
-  searchNearTown,
+  searchNearLocation,
 } from './indexSearch';
 
 export interface SearchServices {
@@ -106,7 +106,7 @@ async function searchGeocodedLocation(
   );
   if (!location) return [];
   const { subjectWords } = located;
-  return searchNearTown(businessIndex, query, subjectWords, toLonLat(location));
+  return searchNearLocation(businessIndex, query, subjectWords, location);
 }
 
 async function collectPlaces(
