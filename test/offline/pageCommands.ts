@@ -70,9 +70,19 @@ export async function waitForStatus(
   return status!;
 }
 
+/** The timeout restarts with each progress message. */
 export async function cacheRoute(mapPage: MapPageDriver, route: RouteLine) {
   await startCaching(mapPage, route);
-  return waitForStatus(mapPage, status => status.phase === 'complete');
+  let storedTileCount = -1;
+  for (;;) {
+    const status = await waitForStatus(
+      mapPage,
+      next =>
+        next.phase === 'complete' || next.storedTileCount > storedTileCount
+    );
+    if (status.phase === 'complete') return status;
+    storedTileCount = status.storedTileCount;
+  }
 }
 
 export function summarizeFeatures(
