@@ -13,7 +13,7 @@ export const MAX_CORRIDOR_LENGTH_M = 800_000;
 export const MAX_CORRIDOR_TILE_COUNT = 2500;
 
 /** Display zoom 12. A Leaflet zoom is one more than its data zoom. */
-const MIN_DETAIL_ZOOM = 11;
+export const MIN_DETAIL_ZOOM = 11;
 
 export const corridorPlanSchema = z.object({
   /** The section of the route that `tiles` covers. */
