@@ -2,7 +2,8 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { DriveSession, DriveState } from '../services/trip/driveSession';
+import type { DriveSession } from '../services/trip/driveSession';
+import type { DriveState } from '../services/trip/driveState';
 import { useRequiredContext } from './useRequiredContext';
 
 export const DriveContext = createContext<DriveSession | null>(null);

@@ -8,6 +8,8 @@ import {
 
 const MAX_SHIELD_COUNT = 2;
 const MAX_DESTINATION_COUNT = 2;
+/** A longer name does not fit one line of the narrowest banner. */
+const MAX_UNBROKEN_LENGTH = 16;
 const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
 
 export interface BannerContent {
@@ -33,6 +35,7 @@ export function getBannerContent(
     parseRoadRef(step.street) && shields.length > 0 ? '' : step.street;
   const destinations = (step.destinations ?? [])
     .slice(0, MAX_DESTINATION_COUNT)
+    .map(keepOnOneLine)
     .join(', ');
   return {
     title:
@@ -48,6 +51,13 @@ export function getArrivalLabel(
   stepIndex: number
 ): string {
   return stop && stepIndex < steps.length - 1 ? stop.label : end.label;
+}
+
+/** Uses no-break spaces, so that a list of names wraps between them. */
+function keepOnOneLine(name: string): string {
+  return name.length <= MAX_UNBROKEN_LENGTH
+    ? name.replace(/ /g, '\u00A0')
+    : name;
 }
 
 function getExitLabel({

@@ -63,11 +63,11 @@ const TURN_PATHS: Record<Bend, string> = {
 
 /** Every lane arrow has the same stem, so that several can share a lane. */
 const LANE_PATHS: Record<Bend, string> = {
-  straight: `M24 44V6${drawHead(24, 6, 0, 11)}`,
-  slight: `M24 44V36q0-4 3-7L41 15${drawHead(41, 15, 45, 11)}`,
-  normal: `M24 44V32q0-8 8-8H44${drawHead(44, 24, 90, 11)}`,
-  sharp: `M24 44V23c0-5 5-6 8-3L43 31${drawHead(43, 31, 135, 10)}`,
-  uturn: `M24 44V24a7 7 0 0 1 14 0V38${drawHead(38, 38, 180, 9)}`,
+  straight: `M24 45V4${drawHead(24, 4, 0, 11)}`,
+  slight: `M24 45V41q0-3 2-5L44 18${drawHead(44, 18, 45, 10)}`,
+  normal: `M24 45V34q0-8 8-8H45${drawHead(45, 26, 90, 11)}`,
+  sharp: `M24 45V26c0-5 5-6 8-3L44 35${drawHead(44, 35, 135, 10)}`,
+  uturn: `M24 45V26a7.5 7.5 0 0 1 15 0V41${drawHead(39, 41, 180, 9)}`,
 };
 
 const FORK: ArrowShape = {

@@ -54,7 +54,7 @@ export function useStopChange(): StopChange {
     });
     showToast(
       isConnectionError(code)
-        ? 'No signal — pinned on the map instead'
+        ? 'No signal — route unchanged'
         : 'Couldn’t route there — pinned on the map instead'
     );
   }

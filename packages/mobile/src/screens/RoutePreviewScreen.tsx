@@ -25,6 +25,7 @@ import { useTheme } from '../context/ThemeContext';
 import { useTrip, useTripState } from '../context/TripContext';
 import { createPin, toEndpoint } from '../helpers/places';
 import { describeAvoidedRoads } from '../helpers/routeDisplay';
+import type { Detent } from '../helpers/sheetDetents';
 import { useMapCommand } from '../hooks/useMapCommand';
 import { usePageEvent } from '../hooks/usePageEvent';
 import { usePlannedRoutes } from '../hooks/usePlannedRoutes';
@@ -51,6 +52,7 @@ export function RoutePreviewScreen({
     null
   );
   const [stopsCategory, setStopsCategory] = useState<Category | null>(null);
+  const [detent, setDetent] = useState<Detent | null>(null);
   const [topCardBottom, setTopCardBottom] = useState(0);
 
   // Accepting the normal route applies only to the plan that had no other.
@@ -137,6 +139,8 @@ export function RoutePreviewScreen({
         selectedRoute={selectedRoute}
         isCachingAllowed={isCachingAllowed}
         topCardBottom={topCardBottom}
+        detent={detent}
+        onDetentChange={setDetent}
         onSelectRoute={setChosenRouteId}
         onSelectCategory={setStopsCategory}
         onStartDrive={() =>

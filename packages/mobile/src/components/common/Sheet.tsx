@@ -2,6 +2,7 @@
 // drags between detents, and is a side panel in landscape.
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
+import { useMap } from '../../context/MapContext';
 import { useTheme } from '../../context/ThemeContext';
 import {
   computeDetentHeights,
@@ -20,6 +21,8 @@ import { SheetGrabber } from './SheetGrabber';
 /** Space above an expanded sheet, which keeps the attribution visible. */
 const ATTRIBUTION_CLEARANCE = 32;
 const MIN_BOTTOM_PADDING = 12;
+/** A text field in the header is on screen when it takes the focus. */
+const MIN_ENTRANCE_HEIGHT = 96;
 
 interface SheetProps extends PropsWithChildren {
   /** Always visible; dragging it moves the sheet. Children go below it. */
@@ -35,6 +38,8 @@ interface SheetProps extends PropsWithChildren {
   accessory?: ReactNode;
   /** The bottom edge of a card that the screen draws at its top. */
   topCardBottom?: number;
+  /** Width at the right edge that the camera's subject must stay clear of. */
+  rightClearance?: number;
 }
 
 export function Sheet({
@@ -45,10 +50,12 @@ export function Sheet({
   controls,
   accessory,
   topCardBottom,
+  rightClearance = 0,
   children,
 }: SheetProps): ReactNode {
   const { tw, shadows } = useTheme();
   const { height, safeArea, isLandscape, panel } = useScreenLayout();
+  const { store } = useMap();
   const keyboardHeight = useKeyboardHeight();
   const [headerHeight, setHeaderHeight] = useState(0);
 
@@ -65,6 +72,11 @@ export function Sheet({
 
   const { animatedHeight, isMoving, panHandlers } = useSheetDrag({
     heights: DETENTS.map(name => heights[name]),
+    // The sheet grows out of the one that it replaces.
+    initialHeight: Math.max(
+      store.getState().insets.bottom,
+      MIN_ENTRANCE_HEIGHT
+    ),
     detentIndex: DETENTS.indexOf(detent),
     onDetentChange: index => onDetentChange?.(DETENTS[index] ?? detent),
   });
@@ -76,11 +88,11 @@ export function Sheet({
     isLandscape
       ? {
           top: safeArea.top,
-          right: safeArea.right,
+          right: safeArea.right + rightClearance,
           bottom: safeArea.bottom,
           left: mapLeft,
         }
-      : { top: topEdge, right: 0, bottom: coveredHeight, left: 0 }
+      : { top: topEdge, right: rightClearance, bottom: coveredHeight, left: 0 }
   );
   useBackButton(onClose);
 

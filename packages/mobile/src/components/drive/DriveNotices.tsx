@@ -10,6 +10,7 @@ import { useMap, useMapState } from '../../context/MapContext';
 import { useTheme } from '../../context/ThemeContext';
 import { describeNoSignal } from '../../helpers/corridorText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { selectIsSearchingForGps } from '../../services/trip/driveState';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
@@ -21,13 +22,13 @@ export function DriveNotices({
   const { tw } = useTheme();
   const { requestPosition } = useMap();
   const isOnline = useMapState(state => state.isOnline);
-  const hasPosition = useMapState(state => state.position !== null);
+
   const isLocating = useMapState(state => state.isLocating);
   const { isLocationDenied, isSearchingForGps, isOffRoute } = useDriveState(
-    ({ isLocationDenied, progress }) => ({
-      isLocationDenied,
-      isSearchingForGps: progress.isSearchingForGps,
-      isOffRoute: progress.isOffRoute,
+    state => ({
+      isLocationDenied: state.isLocationDenied,
+      isSearchingForGps: selectIsSearchingForGps(state),
+      isOffRoute: state.progress.isOffRoute,
     })
   );
 
@@ -47,7 +48,7 @@ export function DriveNotices({
           />
         </Notice>
       )}
-      {!isLocationDenied && (isSearchingForGps || !hasPosition) && (
+      {!isLocationDenied && isSearchingForGps && (
         <Notice icon={Satellite} text="Searching for GPS" />
       )}
       {!isOnline && !isOffRoute && <NoSignalNotice />}

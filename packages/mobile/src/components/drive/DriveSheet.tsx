@@ -24,6 +24,7 @@ import { RemainingDistance, RemainingDuration } from './RemainingSummary';
 import { SpeedBadge } from './SpeedBadge';
 
 const MIN_WIDE_PANEL_WIDTH = 360;
+const CONTROL_COLUMN_WIDTH = 64;
 
 interface DriveSheetProps {
   detent: Detent;
@@ -53,7 +54,7 @@ export function DriveSheet({
   const hasRoomForControls = isCollapsed || isLandscape;
 
   const header = (
-    <View style={tw`-mt-1 flex-row items-center gap-2 px-4 pb-1`}>
+    <View style={tw`-mt-1 flex-row items-center gap-2 px-4 pb-2`}>
       <Touchable
         accessibilityHint={isCollapsed ? 'Shows the steps' : 'Hides the steps'}
         aria-expanded={!isCollapsed}
@@ -113,6 +114,7 @@ export function DriveSheet({
       onDetentChange={onDetentChange}
       onClose={isCollapsed ? onBack : () => onDetentChange('collapsed')}
       topCardBottom={topCardBottom}
+      rightClearance={isOverview ? CONTROL_COLUMN_WIDTH : 0}
       controls={hasRoomForControls && controls}
       accessory={hasRoomForControls && accessory}
     >

@@ -26,7 +26,7 @@ export function LaneRow({ lanes, modifier }: LaneRowProps): ReactNode {
       accessible
       role="img"
       aria-label={`Use lane ${validLaneNumbers.join(' or ')} of ${lanes.length}, counted from the left`}
-      style={tw`h-12 flex-row items-center justify-center bg-black/30 px-3`}
+      style={tw`h-13 flex-row items-center justify-center bg-black/30 px-3`}
     >
       {lanes.map((lane, laneIndex) => {
         const arrows = getLaneArrows(lane, modifier);
@@ -38,7 +38,7 @@ export function LaneRow({ lanes, modifier }: LaneRowProps): ReactNode {
               )
           );
         return (
-          <View key={laneIndex} style={tw`h-8 w-12 shrink`}>
+          <View key={laneIndex} style={tw`h-9.5 w-13 shrink`}>
             <Svg width="100%" height="100%" viewBox={ARROW_VIEW_BOX}>
               <G opacity={FAINT_ARROW_OPACITY}>{drawArrows(false)}</G>
               {drawArrows(true)}

@@ -3,19 +3,19 @@ import { METERS_PER_MILE } from '@throughline/shared';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDriveState } from '../../context/DriveContext';
-import { useMapState } from '../../context/MapContext';
 import { useTheme } from '../../context/ThemeContext';
+import { selectIsSearchingForGps } from '../../services/trip/driveState';
 import { AppText } from '../common/AppText';
 
 const MPH_PER_MPS = 3600 / METERS_PER_MILE;
 
 export function SpeedBadge(): ReactNode {
   const { tw, shadows } = useTheme();
-  const hasPosition = useMapState(state => state.position !== null);
-  const speedMph = useDriveState(({ progress }) =>
-    hasPosition && !progress.isSearchingForGps
-      ? Math.round(progress.drive.speedMps * MPH_PER_MPS)
-      : null
+
+  const speedMph = useDriveState(state =>
+    selectIsSearchingForGps(state)
+      ? null
+      : Math.round(state.progress.drive.speedMps * MPH_PER_MPS)
   );
   return (
     <View

@@ -13,7 +13,7 @@ import {
   computeStopDistanceM,
 } from '../../helpers/stopsAhead';
 import type { StopChange } from '../../hooks/useStopChange';
-import { selectStopAhead } from '../../services/trip/driveSession';
+import { selectStopAhead } from '../../services/trip/driveState';
 import type { PinnedPlace } from '../../services/trip/types';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';

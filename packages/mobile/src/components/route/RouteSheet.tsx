@@ -1,12 +1,11 @@
 // The sheet of Route Preview for a route that was found.
 import type { Category, Route } from '@throughline/shared';
 import Navigation from 'lucide-react-native/icons/navigation';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import type { Detent } from '../../helpers/sheetDetents';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { SheetScrollView } from '../common/SheetScrollView';
@@ -16,6 +15,7 @@ import { CorridorProgress } from './CorridorProgress';
 import { GasGapNote } from './GasGapNote';
 import { RouteOptionCards } from './RouteOptionCards';
 import { RouteSummary } from './RouteSummary';
+import { Section } from './Section';
 import { ShareRouteButton } from './ShareRouteButton';
 import { StepList } from './StepList';
 
@@ -27,6 +27,9 @@ interface RouteSheetProps extends PropsWithChildren {
   selectedRoute: Route;
   isCachingAllowed: boolean;
   topCardBottom: number;
+  /** Null until the user moves the sheet. */
+  detent: Detent | null;
+  onDetentChange(detent: Detent): void;
   onSelectRoute(routeId: string): void;
   onSelectCategory(category: Category): void;
   onStartDrive(): void;
@@ -39,6 +42,8 @@ export function RouteSheet({
   selectedRoute,
   isCachingAllowed,
   topCardBottom,
+  detent,
+  onDetentChange,
   onSelectRoute,
   onSelectCategory,
   onStartDrive,
@@ -47,11 +52,10 @@ export function RouteSheet({
 }: RouteSheetProps): ReactNode {
   const { tw } = useTheme();
   const { height, isLandscape } = useScreenLayout();
-  const [detent, setDetent] = useState<Detent>(
+  const defaultDetent =
     isLandscape || height >= MIN_HALF_DETENT_SCREEN_HEIGHT
       ? 'half'
-      : 'collapsed'
-  );
+      : 'collapsed';
 
   const actions = (
     <View style={tw`gap-3`}>
@@ -81,8 +85,8 @@ export function RouteSheet({
   return (
     <Sheet
       header={header}
-      detent={detent}
-      onDetentChange={setDetent}
+      detent={detent ?? defaultDetent}
+      onDetentChange={onDetentChange}
       onClose={onClose}
       topCardBottom={topCardBottom}
     >
@@ -103,29 +107,12 @@ export function RouteSheet({
               <CategoryChips onPress={onSelectCategory} />
             </View>
           </Section>
-          <Section title="Avoid">
-            <AvoidOptions />
-          </Section>
+          <AvoidOptions />
           <Section title="Steps">
             <StepList route={selectedRoute} />
           </Section>
         </View>
       </SheetScrollView>
     </Sheet>
-  );
-}
-
-function Section({
-  title,
-  children,
-}: PropsWithChildren<{ title: string }>): ReactNode {
-  const { tw } = useTheme();
-  return (
-    <View style={tw`gap-0.5`}>
-      <AppText role="heading" variant="overline" color="secondary">
-        {title}
-      </AppText>
-      {children}
-    </View>
   );
 }

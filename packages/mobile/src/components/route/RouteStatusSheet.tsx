@@ -6,20 +6,24 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useMapState } from '../../context/MapContext';
 import { useTheme } from '../../context/ThemeContext';
 import { describeAvoidedRoads } from '../../helpers/routeDisplay';
 import type { RouteOutcome } from '../../hooks/usePlannedRoutes';
 import { useRequestPosition } from '../../hooks/useRequestPosition';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
-import { SheetScrollView } from '../common/SheetScrollView';
 import {
   StatusMessage,
   type StatusMessageProps,
 } from '../common/StatusMessage';
+import { AvoidOptions } from './AvoidOptions';
+
+/** The sheet's own padding, and the space above it for the attribution. */
+const SHEET_CHROME_HEIGHT = 60;
 
 const FAILURE_TITLE = "Couldn't find a drivable route";
 const FAILURE_DETAILS: Partial<Record<RequestErrorCode, string>> = {
@@ -43,23 +47,35 @@ interface RouteStatusSheetProps {
 
 export function RouteStatusSheet(props: RouteStatusSheetProps): ReactNode {
   const { outcome, topCardBottom, onClose } = props;
+  const { tw } = useTheme();
+  const { height, safeArea } = useScreenLayout();
+  const maxHeight =
+    height - topCardBottom - safeArea.bottom - SHEET_CHROME_HEIGHT;
+
+  // As the header, the content sets the height of the sheet.
+  const content = (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={{ maxHeight }}
+      contentContainerStyle={tw`px-4 pb-1`}
+    >
+      {outcome.type === 'needsPosition' && <EndpointRequest {...props} />}
+      {outcome.type === 'loading' && <StatusMessage title="Finding routes…" />}
+      {outcome.type === 'failed' && (
+        <StatusMessage {...describeFailure(outcome.code, props)} />
+      )}
+      {outcome.type === 'failed' && outcome.code !== 'outside_coverage' && (
+        <AvoidOptions />
+      )}
+    </ScrollView>
+  );
   return (
     <Sheet
-      header={null}
-      detent="half"
+      header={content}
+      detent="collapsed"
       topCardBottom={topCardBottom}
       onClose={onClose}
-    >
-      <SheetScrollView>
-        {outcome.type === 'needsPosition' && <EndpointRequest {...props} />}
-        {outcome.type === 'loading' && (
-          <StatusMessage title="Finding routes…" />
-        )}
-        {outcome.type === 'failed' && (
-          <StatusMessage {...describeFailure(outcome.code, props)} />
-        )}
-      </SheetScrollView>
-    </Sheet>
+    />
   );
 }
 
@@ -104,7 +120,7 @@ function EndpointRequest({
         {isStart ? 'Where are you starting?' : 'Where are you going?'}
       </AppText>
       <AppText variant="callout" color="secondary" style={tw`mb-2`}>
-        The server uses your start point only to find the route.
+        Directions need both ends of the trip.
       </AppText>
       <Button
         label="Use my location"

@@ -7,7 +7,6 @@ import {
   updateGuidance,
   type GuidanceEvent,
   type GuidanceInput,
-  type GuidanceProgress,
   type GuidanceState,
   type SpeechQueue,
 } from '@throughline/guidance';
@@ -18,6 +17,7 @@ import type { MapStore } from '../mapStore';
 import type { PlatformServices, Unsubscribe } from '../platform';
 import { DriveMap } from './driveMap';
 import { DriveRouter } from './driveRouter';
+import { selectStopAhead, type DriveState } from './driveState';
 import type { PinnedPlace, ResumePoint, Trip, TripCheckpoint } from './types';
 
 const TICK_INTERVAL_MS = 1000;
@@ -36,22 +36,6 @@ export interface DriveDependencies {
 export interface DriveListener {
   onCheckpoint(checkpoint: TripCheckpoint): void;
   onArrival(): void;
-}
-
-export interface DriveState {
-  trip: Trip;
-  progress: GuidanceProgress;
-  /** The clock at the latest input to the engine. */
-  timestampMs: number;
-  isLocationDenied: boolean;
-}
-
-/** The route's stop, until the driver has reached it. */
-export function selectStopAhead({
-  trip,
-  progress,
-}: DriveState): Endpoint | undefined {
-  return progress.isStopAhead ? trip.route.stop : undefined;
 }
 
 export class DriveSession {
@@ -95,6 +79,7 @@ export class DriveSession {
       progress,
       timestampMs,
       isLocationDenied: false,
+      isAwaitingFix: true,
     }));
   }
 
@@ -134,9 +119,13 @@ export class DriveSession {
     this.dependencies.services.keepAwake.deactivate();
   }
 
-  /** A hidden page reports no fixes, so the engine must not estimate any. */
+  /**
+   * A hidden page reports no fixes. The car can have parked meanwhile, so the
+   * engine gets no tick from which to estimate a position until the next fix.
+   */
   setInBackground(isInBackground: boolean): void {
     this.isInBackground = isInBackground;
+    this.store.setState({ isAwaitingFix: true });
     if (isInBackground) this.saveCheckpoint();
   }
 
@@ -169,13 +158,15 @@ export class DriveSession {
   private handleFix(fix: PositionFix): void {
     this.dispatch(
       { type: 'positionFix', fix, timestampMs: this.getTimeMs() },
-      { isLocationDenied: false }
+      { isLocationDenied: false, isAwaitingFix: false }
     );
   }
 
   private handleTick(): void {
     if (this.isInBackground) return;
     const timestampMs = this.getTimeMs();
+    if (this.store.getState().isAwaitingFix)
+      return this.store.setState({ timestampMs });
     this.dispatch({ type: 'timerTick', timestampMs });
     if (timestampMs - this.lastCheckpointMs >= CHECKPOINT_INTERVAL_MS)
       this.saveCheckpoint();
