@@ -110,6 +110,7 @@ describe('addresses', () => {
   it.each([
     '758 South Stone Avenue',
     '758 S STONE AVE',
+    '758 S Stone Ave Tucson Arizona',
     '758 s stone ave #225, tucson',
     '758 S. Stone Ave., Apt 11',
     '758 S Stone Ave Suite B, Tucson, AZ 85701-1234, USA',

@@ -8,7 +8,7 @@ import {
   type Place,
 } from '@throughline/shared';
 import type { Database } from 'better-sqlite3';
-import { parseStateCode } from './states';
+import { splitTrailingState } from './states';
 import { parseStreetName } from './streetNames';
 import { toNameKey } from './words';
 
@@ -37,7 +37,6 @@ type TownRow = StreetRow & {
   population: number;
 };
 
-const MAX_STATE_NAME_WORDS = 3;
 const MIN_COMPLETED_LENGTH = 3;
 const MIN_COMPLETED_POPULATION = 5_000;
 const MAX_STREET_NAMES = 10;
@@ -83,14 +82,11 @@ export function openGazetteer(database: Database): Gazetteer {
     ) ORDER BY separation LIMIT ${MAX_STREET_NAMES}`);
 
   function selectTownsInState(words: string[]): TownRow[] {
-    for (let count = MAX_STATE_NAME_WORDS; count >= 1; count--) {
-      const stateCode = parseStateCode(words.slice(-count).join(' '));
-      if (!stateCode || count >= words.length) continue;
-      return selectTowns
-        .all(toNameKey(words.slice(0, -count)))
-        .filter(town => town.stateCode === stateCode);
-    }
-    return [];
+    const state = splitTrailingState(words);
+    if (!state) return [];
+    return selectTowns
+      .all(toNameKey(state.leadingWords))
+      .filter(({ stateCode }) => stateCode === state.stateCode);
   }
 
   return {

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { normalizeAddress } from './addressQuery';
+import { normalizeAddress, relaxAddress } from './addressQuery';
 
 it.each([
   ['120 main st #225, springfield', '120 main st, springfield'],
@@ -27,4 +27,16 @@ it.each([
   'Carpet USA',
 ])('leaves %j unchanged', query => {
   expect(normalizeAddress(query)).toBe(query);
+});
+
+it.each([
+  ['120 Main St, Lyons, KS 67554', '120 Main St, 67554', 'KS'],
+  ['120 main st lyons kansas', '120 main st lyons', 'KS'],
+  ['120 Main St, Elkins, West Virginia', '120 Main St Elkins', 'WV'],
+])('relaxes %j', (address, query, stateCode) => {
+  expect(relaxAddress(address)).toEqual({ query, stateCode });
+});
+
+it('does not relax an address without a state', () => {
+  expect(relaxAddress('120 Main St, Lyons')).toBeUndefined();
 });

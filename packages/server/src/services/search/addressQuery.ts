@@ -1,4 +1,5 @@
 // Recognizes US addresses, and removes the parts that Nominatim cannot match.
+import { splitTrailingState } from '../businesses/states';
 import { isStreetSuffix } from '../businesses/streetNames';
 import { splitWords } from '../businesses/words';
 
@@ -49,4 +50,25 @@ export function normalizeAddress(query: string): string {
   const address = parts.filter(Boolean).join(', ').replace(/ +/g, ' ');
   // Without a house number, "Suite 16" is a name.
   return hasHouseNumber(address) ? address : singleLine;
+}
+
+/**
+ * A shorter form of an address that ends with a state, for data in which the
+ * state is missing or the town differs from the postal one. With a ZIP code it
+ * is the street and the ZIP code; without, it is all but the state.
+ */
+export function relaxAddress(
+  address: string
+): { query: string; stateCode: string } | undefined {
+  if (!hasHouseNumber(address)) return undefined;
+  const [, head = '', zipCode] = /^(.*?)[ ,]*(\d{5})?$/.exec(address) ?? [];
+  const state = splitTrailingState(head.split(/[ ,]+/));
+  if (!state) return undefined;
+
+  const withoutState = state.leadingWords.join(' ');
+  const street = head.includes(',') ? head.split(',')[0] : withoutState;
+  return {
+    query: zipCode ? `${street}, ${zipCode}` : withoutState,
+    stateCode: state.stateCode,
+  };
 }

@@ -232,6 +232,18 @@ describe('geocoder', () => {
     );
   });
 
+  it('is asked again without the state, and must not answer in another', async () => {
+    const houses = [
+      { ...buildAddress('Kansas', ORIGIN), locality: 'Lyons, KS' },
+      { ...buildAddress('Washington', SEATTLE), locality: 'Lyons, WA' },
+    ];
+    const searchAddresses = async ({ query }) =>
+      query === '120 main lyons' ? houses : [];
+    expect(
+      await searchNames('120 main, lyons, kansas', {}, searchAddresses)
+    ).toEqual(['Kansas']);
+  });
+
   it('has its nearest address ranked first', async () => {
     const searchAddresses = async () => [
       buildAddress('far', SEATTLE),
