@@ -7,6 +7,7 @@ import { ServicesContext } from './src/context/ServicesContext';
 import { SettingsProvider } from './src/context/SettingsContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import { ToastProvider } from './src/context/ToastContext';
+import { TripProvider } from './src/context/TripContext';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import type { PlatformServices } from './src/services/platform';
 
@@ -18,7 +19,9 @@ export function App({ services }: { services: PlatformServices }): ReactNode {
           <SettingsProvider>
             <ThemeProvider>
               <MapProvider>
-                <AppNavigator />
+                <TripProvider>
+                  <AppNavigator />
+                </TripProvider>
               </MapProvider>
             </ThemeProvider>
           </SettingsProvider>

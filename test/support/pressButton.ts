@@ -6,5 +6,5 @@ export async function pressButton(
   role = 'button'
 ): Promise<void> {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }

@@ -1,4 +1,4 @@
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { RequestError } from '@throughline/shared';
 import {
@@ -13,6 +13,8 @@ import {
   renderLoadingApp,
 } from '../../../../test/support/renderApp';
 import type { RequestHandlers } from '../../../../test/support/scriptedPage';
+
+jest.useFakeTimers();
 
 const ROUTE_LINK = `${TEST_SERVER_URL}/r/a1B2c3D4e5`;
 const ROUTE = buildRouteFixture(
@@ -43,7 +45,9 @@ it.each([
   'throughline://r/a1B2c3D4e5',
 ])('opens %s on a cold start', async initialUrl => {
   const { page } = await renderApp({ handlers, initialUrl });
-  expect(await screen.findByText('Night Diner')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Destination: Night Diner' })
+  ).toBeOnTheScreen();
   expect(page.getRequests('getSharedRoute')).toEqual([{ id: 'a1B2c3D4e5' }]);
 });
 
@@ -52,14 +56,18 @@ it('keeps a link through a failed start', async () => {
   await page.failLoading();
   await pressButton('Retry');
   await page.finishLoading();
-  expect(await screen.findByText('Night Diner')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Destination: Night Diner' })
+  ).toBeOnTheScreen();
 });
 
 it('opens a link that arrives while Settings is open', async () => {
   const { device } = await renderApp({ handlers });
   await pressButton('Settings');
   await act(async () => device.openLink(ROUTE_LINK));
-  expect(await screen.findByText('Night Diner')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Destination: Night Diner' })
+  ).toBeOnTheScreen();
 });
 
 it.each([
@@ -105,7 +113,9 @@ it('offers Retry when the server does not answer', async () => {
   });
   page.handle('getSharedRoute', handlers.getSharedRoute!);
   await pressButton('Retry');
-  expect(await screen.findByText('Night Diner')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Destination: Night Diner' })
+  ).toBeOnTheScreen();
 });
 
 describe('during a drive', () => {

@@ -1,5 +1,6 @@
 // Builds and describes places for the screens.
 import {
+  abbreviateStreetName,
   CATEGORY_LABELS,
   computeBoundingBox,
   computeDistanceM,
@@ -52,7 +53,9 @@ export function getCategoryLabel({ category }: Place): string | undefined {
 
 /** The street line, unless it is the name, as it is for an address. */
 export function getStreetLine({ name, address }: Place): string | undefined {
-  return address === name ? undefined : address;
+  return address && address !== name
+    ? abbreviateStreetName(address)
+    : undefined;
 }
 
 /** The camera move that shows a place at the scale of its kind. */

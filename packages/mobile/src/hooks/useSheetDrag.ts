@@ -18,6 +18,8 @@ interface SheetDragOptions {
   /** Ascending. */
   heights: number[];
   detentIndex: number;
+  /** The height from which the sheet enters. */
+  initialHeight: number;
   onDetentChange(index: number): void;
 }
 
@@ -31,7 +33,9 @@ interface SheetDrag {
 export function useSheetDrag(options: SheetDragOptions): SheetDrag {
   const { isMotionReduced } = useTheme();
   const targetHeight = options.heights[options.detentIndex] ?? 0;
-  const [animatedHeight] = useState(() => new Animated.Value(0));
+  const [animatedHeight] = useState(
+    () => new Animated.Value(options.initialHeight)
+  );
   const [isDragging, setIsDragging] = useState(false);
   const [settledHeight, setSettledHeight] = useState<number | null>(null);
   const latestOptions = useRef(options);

@@ -1,9 +1,11 @@
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildFix } from '../../../../test/fixtures/routeFixtures';
 import { TEST_SERVER_URL } from '../../../../test/support/fakePlatform';
 import { pressButton } from '../../../../test/support/pressButton';
 import { renderApp } from '../../../../test/support/renderApp';
+
+jest.useFakeTimers();
 
 const FIX = buildFix([0, 0]);
 

@@ -1,9 +1,11 @@
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import type { Place } from '@throughline/shared';
 import { TEST_SERVER_URL } from '../../../../test/support/fakePlatform';
 import { pressButton } from '../../../../test/support/pressButton';
 import { renderApp } from '../../../../test/support/renderApp';
+
+jest.useFakeTimers();
 
 const DINER: Place = {
   id: 'n1',

@@ -1,8 +1,10 @@
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import type { FakePlatformOptions } from '../../../../test/support/fakePlatform';
 import { pressButton } from '../../../../test/support/pressButton';
 import { renderApp } from '../../../../test/support/renderApp';
+
+jest.useFakeTimers();
 
 async function openSettings(options?: FakePlatformOptions) {
   const platform = await renderApp(options);

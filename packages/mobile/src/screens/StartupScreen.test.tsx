@@ -1,4 +1,4 @@
-import { afterEach, expect, it, jest } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RequestError } from '@throughline/shared';
 import {
@@ -7,11 +7,9 @@ import {
 } from '../../../../test/support/renderApp';
 import { TEST_ATTRIBUTION } from '../../../../test/support/scriptedPage';
 
-const NO_CONNECTION = 'A connection is needed to start';
+jest.useFakeTimers();
 
-afterEach(() => {
-  jest.useRealTimers();
-});
+const NO_CONNECTION = 'A connection is needed to start';
 
 it('shows a spinner while the page loads', async () => {
   await renderLoadingApp();
@@ -34,7 +32,6 @@ it('needs a connection even when the page came from a cache', async () => {
 });
 
 it('needs a connection when the page does not load within 10 seconds', async () => {
-  jest.useFakeTimers();
   await renderLoadingApp();
   await act(async () => jest.advanceTimersByTime(10_000));
   expect(screen.getByText(NO_CONNECTION)).toBeOnTheScreen();
