@@ -9,6 +9,7 @@ import {
 } from 'leaflet';
 import {
   addProtocol,
+  prewarm,
   setWorkerCount,
   setWorkerUrl,
   type Map as GlMap,
@@ -71,6 +72,9 @@ export async function createMaps({
   setWorkerUrl(workerUrl);
   // In WebKit a second worker bypasses the service worker.
   setWorkerCount(1);
+  // The worker and the fonts would otherwise load one after the other.
+  prewarm();
+  document.fonts.forEach(font => void font.load().catch(() => undefined));
 
   const leafletMap = createLeafletMap(container, LEAFLET_OPTIONS);
   const glMap = maplibreGL({

@@ -52,7 +52,7 @@ body {
   width: 56px;
   height: 56px;
   border-radius: 50%;
-  background: #fff url('./images/vehicleArrow.svg') center / 32px no-repeat;
+  background: #fff url('./images/vehicleArrow.svg') center / 36px no-repeat;
   box-shadow:
     0 0 0 1px rgb(0 0 0 / 8%),
     0 3px 10px rgb(0 0 0 / 35%);

@@ -59,6 +59,15 @@ describe('the tile schema', () => {
     );
   });
 
+  it('stores each tile layer from the zoom at which it is drawn', () => {
+    const earlyLayers = style.layers.filter(
+      layer =>
+        (layer.minzoom ?? 0) <
+        (BASE_TILE_SCHEMA[layer['source-layer']]?.minZoom ?? 0)
+    );
+    expect(earlyLayers).toEqual([]);
+  });
+
   describe.each(Object.entries(BASE_TILE_SCHEMA))('%s', (name, schema) => {
     const expressions = listTileLayerExpressions(name);
 

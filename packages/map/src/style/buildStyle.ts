@@ -11,7 +11,7 @@ import {
   TILE_URL_TEMPLATE,
 } from '../corridor';
 import { buildImageExpression } from '../images/imageIds';
-import { selectTileLayer, TILE_SOURCE_ID } from './expressions';
+import { IS_DRIVING, selectTileLayer, TILE_SOURCE_ID } from './expressions';
 import {
   ACCURACY_LAYER,
   BUSINESS_LAYER,
@@ -36,6 +36,7 @@ import { ROAD_NAME_LAYERS, SHIELD_LAYERS } from './roadLabelLayers';
 import { ROAD_LAYERS } from './roadLayers';
 import {
   MANEUVER_LAYERS,
+  ROUTE_CLEARANCE_LAYER,
   ROUTE_LABEL_LAYER,
   ROUTE_LINE_LAYERS,
   ROUTE_PIN_LAYER,
@@ -72,6 +73,8 @@ const NOT_CACHED_LAYERS: LayerSpecification[] = [
         'global-state',
         'colorScheme',
       ]),
+      // Toward the horizon of the tilted view the text is only specks.
+      'fill-opacity': ['case', IS_DRIVING, 0.5, 1],
       'fill-antialias': false,
     },
   },
@@ -93,6 +96,7 @@ const LAYERS: LayerSpecification[] = [
   ...LANDMARK_LABEL_LAYERS,
   ...DISTRICT_LABEL_LAYERS,
   ...ROAD_NAME_LAYERS,
+  ROUTE_CLEARANCE_LAYER,
   BUSINESS_LAYER,
   ...SHIELD_LAYERS,
   OVERVIEW_CITY_LAYER,

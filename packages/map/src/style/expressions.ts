@@ -65,7 +65,7 @@ export function buildLabelPaint(
   return {
     'text-color': color,
     'text-halo-color': getColor('labelHalo'),
-    'text-halo-width': 1.3,
+    'text-halo-width': 1.5,
     'text-halo-blur': 0.3,
   };
 }

@@ -199,9 +199,16 @@ export const SETTLEMENT_LABEL_LAYERS: LayerSpecification[] = [
     ]),
   }),
   CITY_LABEL_LAYER,
-  buildSettlementLayer(['country'], [0, 4], 'stateLabel', {
-    ...SPACED_CAPITALS,
-    'text-max-width': 12,
-    'text-size': scaleByRank(12, 7),
-  }),
+  {
+    ...buildSettlementLayer(['country'], [0, 4], 'stateLabel', {
+      ...SPACED_CAPITALS,
+      'text-max-width': 12,
+      'text-size': scaleByRank(12, 7),
+    }),
+    filter: [
+      'all',
+      hasClass('country'),
+      ['<=', RANK, ['max', 1, ['-', ['zoom'], 1]]],
+    ],
+  },
 ];

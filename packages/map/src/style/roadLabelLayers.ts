@@ -44,13 +44,12 @@ function buildNameLayer(
         [12, sizePx],
         [17, ['+', sizePx, ['case', IS_DRIVING, 4, 2.5]]],
       ]),
-      'text-max-angle': 38,
+      'text-max-angle': 45,
       'text-padding': ['case', IS_DRIVING, 8, 1],
       // Upright in the tilted view.
       'text-pitch-alignment': 'viewport',
     },
-    // The wide halo keeps a name legible on the route line.
-    paint: { ...buildLabelPaint(getColor(color)), 'text-halo-width': 2 },
+    paint: buildLabelPaint(getColor(color)),
   };
 }
 

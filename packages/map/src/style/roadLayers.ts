@@ -131,7 +131,7 @@ function buildCasingLayer(group: RoadGroup, level: Level): LayerSpecification {
     },
     paint: {
       'line-color': getColor(group.casingColor),
-      'line-width': buildWidth(group, [0, 0, 1, 1.2, 1.5, 2, 3]),
+      'line-width': buildWidth(group, [0, 0, 1, 1.6, 1.7, 2, 3]),
       'line-opacity': interpolateByZoom([
         [group.casingZoom - 0.5, 0],
         [group.casingZoom, level === 'tunnel' ? 0.5 : 1],
@@ -175,6 +175,11 @@ const RAIL_LAYER: LineLayerSpecification = {
       [11, 0.4],
       [17, 1.5],
     ]),
+    // The parallel tracks of a yard would outweigh the streets.
+    'line-opacity': interpolateByZoom([
+      [11, 0.5],
+      [16, 1],
+    ]),
   },
 };
 
@@ -193,7 +198,7 @@ export const ROAD_LAYERS: LayerSpecification[] = [
   {
     ...RAIL_LAYER,
     id: 'rail-ties',
-    minzoom: 15,
+    minzoom: 16.5,
     paint: {
       'line-color': getColor('rail'),
       'line-width': 5,

@@ -141,6 +141,21 @@ export const ROUTE_LINE_LAYERS: LayerSpecification[] = [
   buildLineLayer('route-ahead', 'routeAhead', 'route', 0),
 ];
 
+/** Invisible symbols that keep the labels of lower layers off the route line. */
+export const ROUTE_CLEARANCE_LAYER: LayerSpecification = {
+  id: 'route-clearance',
+  type: 'symbol',
+  source: 'routeSections',
+  layout: {
+    'symbol-placement': 'line',
+    'symbol-spacing': 12,
+    'icon-image': getImageId('cityDot'),
+    'icon-padding': 0,
+    'icon-allow-overlap': true,
+  },
+  paint: { 'icon-opacity': 0 },
+};
+
 export const MANEUVER_LAYERS: LayerSpecification[] = [
   buildManeuverShaftLayer('maneuver-outline', MANEUVER_OUTLINE_COLOR, 13),
   buildManeuverHeadLayer('maneuver-head-outline', 'outline'),
@@ -171,8 +186,8 @@ export const ROUTE_LABEL_LAYER: LayerSpecification = {
     'text-field': ['get', 'label'],
     'text-font': SEMIBOLD_FONT,
     'text-size': 13,
-    'text-variable-anchor': ['left', 'right', 'bottom', 'top'],
-    'text-radial-offset': 1.25,
+    // Centered on its line, a label stays inside the margin of a fitted route.
+    'text-variable-anchor': ['center', 'bottom', 'top'],
   },
   paint: {
     'text-color': ['case', IS_SELECTED, '#FFFFFF', getColor('routeLabel')],
