@@ -45,8 +45,9 @@ export function useSearchCamera({
     if (isSettled) showResults();
   }, [isSettled, outcome]);
 
-  // Returning from a place restores the view from which it was opened.
-  const viewportOnBlur = useRef<Viewport | null>(null);
+  // The centre of the map moves up with the sheet when the search opens, and
+  // returning from a place restores the view from which it was opened.
+  const viewportOnBlur = useRef<Viewport | null>(store.getState().viewport);
   useEffect(() => {
     const viewport = viewportOnBlur.current;
     if (isFocused && viewport)
