@@ -34,6 +34,8 @@ export interface DriveOptions {
   dropProbability?: number;
   /** Chance that a fix is 80 to 300 m off. Two outliers are never adjacent. */
   outlierProbability?: number;
+  /** False leaves speed and heading out, as some browsers do. */
+  hasVelocity?: boolean;
 }
 
 export interface SimulatedFix {
@@ -57,6 +59,7 @@ export function* simulateDrive(
     noiseM = 0,
     dropProbability = 0,
     outlierProbability = 0,
+    hasVelocity = true,
   } = options;
   if (!(options.speedMps > 0))
     throw new RangeError(
@@ -96,6 +99,9 @@ export function* simulateDrive(
         360) %
       360;
     const isMoving = speedMps > 0;
+    const reportedSpeedMps = isMoving
+      ? Math.max(0, speedMps + random.drawNormal(noiseM / 16))
+      : 0;
     const [lon, lat] = isOutlier ? displacePoint(point, random) : point;
     yield {
       distanceAlongM,
@@ -104,10 +110,8 @@ export function* simulateDrive(
         lon,
         timestampMs,
         accuracyM: Math.max(5, noiseM),
-        speedMps: isMoving
-          ? Math.max(0, speedMps + random.drawNormal(noiseM / 16))
-          : 0,
-        headingDeg: isMoving ? headingDeg : null,
+        speedMps: hasVelocity ? reportedSpeedMps : null,
+        headingDeg: hasVelocity && isMoving ? headingDeg : null,
       },
     };
   }

@@ -33,6 +33,7 @@ export function createDriveOptions(seed: number): DriveOptions {
     stopsPerKm: 0.7,
     dropProbability: 0.05,
     outlierProbability: 0.01,
+    hasVelocity: seed % 4 !== 0,
   };
 }
 

@@ -7,6 +7,7 @@ import {
   composeStretch,
   composeWarning,
   isRenaming,
+  isRoundaboutExit,
   listChainedSteps,
   needsNoWarning,
 } from './phrases';
@@ -22,6 +23,8 @@ const FINAL_LEAD_S = 2.5;
 const MIN_FINAL_DISTANCE_M = 25;
 const MAX_FINAL_DISTANCE_M = 80;
 const CROSS_STREET_HALF_WIDTH_M = 5;
+/** Less than the distance between two exits of a small roundabout. */
+const ROUNDABOUT_EXIT_DISTANCE_M = 12;
 const LONG_STRETCH_M = 2 * METERS_PER_MILE;
 const FIX_INTERVAL_S = 1;
 /** With less time than this left, naming a maneuver only provokes a swerve. */
@@ -233,6 +236,7 @@ function composeFinalLine({
 
 /** A line without a distance must not be mistaken for a street before the turn. */
 function computeFinalDistanceM({ targetStep, speedMps }: Approach): number {
+  if (isRoundaboutExit(targetStep)) return ROUNDABOUT_EXIT_DISTANCE_M;
   const leadM = clamp(
     speedMps * FINAL_LEAD_S,
     MIN_FINAL_DISTANCE_M,

@@ -5,7 +5,7 @@ import type { Motion } from './motion';
 import { getLeg } from './routeIndex';
 import type { GuidanceState } from './state';
 import { confirmProgress } from './stepProgress';
-import { ON_ROAD_DISTANCE_M } from './tracking';
+import { OFF_ROUTE_DISTANCE_M, ON_ROAD_DISTANCE_M } from './tracking';
 
 const ARRIVAL_DISTANCE_M = 25;
 /** Applies while a turn is still ahead, so that the driver hears it first. */
@@ -20,7 +20,8 @@ export function detectArrival(
   motion: Motion
 ): GuidanceState {
   if (motion.isOutlier) return state;
-  if (!isAtEndOfLeg(state) && !isParkedAtTarget(state, motion)) return state;
+  if (!isAtEndOfLeg(state, motion) && !isParkedAtTarget(state, motion))
+    return state;
 
   const { arriveStepIndex, endM } = getLeg(state.routeIndex, state.isStopAhead);
   const arrivedState = { ...state, isOffRoute: false, offRouteFixCount: 0 };
@@ -39,14 +40,18 @@ export function detectArrival(
   };
 }
 
-function isAtEndOfLeg(state: GuidanceState): boolean {
+function isAtEndOfLeg(state: GuidanceState, { point }: Motion): boolean {
   const hasFreshMatch = state.anchor?.timestampMs === state.timestampMs;
   if (!hasFreshMatch) return false;
   const { arriveStepIndex, endM } = getLeg(state.routeIndex, state.isStopAhead);
   const isOnLastStep = state.stepIndex === arriveStepIndex - 1;
+  const arrivalDistanceM = isOnLastStep
+    ? ARRIVAL_DISTANCE_M
+    : ARRIVAL_DISTANCE_BEFORE_TURN_M;
   return (
-    endM - state.distanceAlongM <=
-    (isOnLastStep ? ARRIVAL_DISTANCE_M : ARRIVAL_DISTANCE_BEFORE_TURN_M)
+    endM - state.distanceAlongM <= arrivalDistanceM &&
+    computeDistanceM(point, getPointAlong(state.routeIndex.line, endM)) <=
+      OFF_ROUTE_DISTANCE_M
   );
 }
 

@@ -12,6 +12,7 @@ const MIN_MOVING_SPEED_MPS = 2;
 /** Displacement that exceeds GPS noise, for deriving speed and heading. */
 const MIN_BASELINE_M = 25;
 const HISTORY_LENGTH = 10;
+const MAX_SPEED_MPS = 40;
 const MAX_ACCELERATION_MPS2 = 4;
 const OUTLIER_MARGIN_M = 25;
 
@@ -26,6 +27,8 @@ export interface Motion extends TimedPoint {
   speedMps: number;
   /** Null when the vehicle is stationary or its direction is unknown. */
   headingDeg: number | null;
+  /** Whether the heading comes from displacement, which noise can imitate. */
+  isHeadingDerived: boolean;
   /** The last known heading, kept while the vehicle is stationary. */
   lastHeadingDeg: number | null;
   /** Whether the fix is farther from the last one than a vehicle can travel. */
@@ -40,15 +43,19 @@ export function isMoving({ speedMps }: Motion): boolean {
   return speedMps >= MIN_MOVING_SPEED_MPS;
 }
 
+/** The latest position that was not an outlier. */
+export function getTrustedPoint({ history }: Motion): LonLat {
+  return history[0]!.point;
+}
+
 export function computeMotion(
   previous: Motion | null,
   fix: PositionFix
 ): Motion {
   const current = { point: toLonLat(fix), timestampMs: fix.timestampMs };
-  // A receiver whose clock moved back starts a new history.
-  const history =
-    previous && fix.timestampMs > previous.timestampMs ? previous.history : [];
-  const isJump = history.length > 0 && exceedsReach(previous!, fix);
+  const isInSequence =
+    previous !== null && fix.timestampMs > previous.timestampMs;
+  const isJump = isInSequence && exceedsReach(previous, fix);
   if (previous && isJump && !previous.isJump) {
     return {
       ...previous,
@@ -59,19 +66,23 @@ export function computeMotion(
     };
   }
 
+  // A confirmed jump in position or time makes the earlier fixes useless.
+  const history = isInSequence && !isJump ? previous.history : [];
   const derived = deriveVelocity(history, current);
   const speedMps = fix.speedMps ?? derived?.speedMps ?? 0;
   const isStationary =
     fix.speedMps !== null && fix.speedMps < MIN_MOVING_SPEED_MPS;
+  const reportedHeadingDeg = readHeadingDeg(fix);
   const headingDeg = isStationary
     ? null
-    : (readHeadingDeg(fix) ?? derived?.headingDeg ?? null);
+    : (reportedHeadingDeg ?? derived?.headingDeg ?? null);
   return {
     point: current.point,
     timestampMs: fix.timestampMs,
     accuracyM: fix.accuracyM,
     speedMps,
     headingDeg,
+    isHeadingDerived: reportedHeadingDeg === null,
     lastHeadingDeg: headingDeg ?? previous?.lastHeadingDeg ?? null,
     isJump,
     isOutlier: false,
@@ -87,9 +98,11 @@ function readHeadingDeg({ headingDeg }: PositionFix): number | null {
 function exceedsReach(previous: Motion, fix: PositionFix): boolean {
   const lastGoodFix = previous.history[0]!;
   // One fix without a speed says nothing about how fast the vehicle moves.
-  if (fix.speedMps === null && previous.history.length === 1) return false;
+  const isSpeedUnknown = fix.speedMps === null && previous.history.length === 1;
   const elapsedS = (fix.timestampMs - lastGoodFix.timestampMs) / 1000;
-  const speedMps = Math.max(previous.speedMps, fix.speedMps ?? 0);
+  const speedMps = isSpeedUnknown
+    ? MAX_SPEED_MPS
+    : Math.max(previous.speedMps, fix.speedMps ?? 0);
   const reachM =
     speedMps * elapsedS +
     (MAX_ACCELERATION_MPS2 * elapsedS ** 2) / 2 +

@@ -36,13 +36,13 @@ export function isRenaming({ type, modifier = 'straight' }: Step): boolean {
   );
 }
 
+export function isRoundaboutExit({ type }: Step): boolean {
+  return type === 'exit roundabout' || type === 'exit rotary';
+}
+
 /** A roundabout's exit is already part of the warnings for its entry. */
 export function needsNoWarning(step: Step): boolean {
-  return (
-    isRenaming(step) ||
-    step.type === 'exit roundabout' ||
-    step.type === 'exit rotary'
-  );
+  return isRenaming(step) || isRoundaboutExit(step);
 }
 
 /** The maneuvers that follow the one of `stepIndex` too closely for a warning. */

@@ -5,6 +5,7 @@ import {
   getPointAlong,
   type DriveProgress,
 } from '@throughline/shared';
+import { getTrustedPoint } from './motion';
 import { listChainedSteps } from './phrases';
 import { getStepLengthM } from './routeIndex';
 import type { GuidanceState } from './state';
@@ -45,7 +46,7 @@ function getDriveProgress(state: GuidanceState): DriveProgress {
     routeId: route.id,
     point: isOnRoute
       ? getPointAlong(routeIndex.line, distanceAlongM)
-      : motion.point,
+      : getTrustedPoint(motion),
     headingDeg: isOnRoute
       ? routeBearingDeg
       : (motion.lastHeadingDeg ?? routeBearingDeg),

@@ -117,6 +117,39 @@ describe('detection', () => {
     expect(drive.listEvents('offRouteDetected')).toEqual([]);
   });
 
+  test('a missed last turn is detected although the destination is away from the road', () => {
+    const drive = startTestDrive(
+      buildRouteThrough(
+        [
+          [0, 0],
+          [500, 0],
+          [500, -80],
+        ],
+        { end: [600, -50] }
+      )
+    );
+    drive.driveAlong([
+      [0, 0],
+      [601, 0],
+    ]);
+    expect(drive.listEvents('rerouteRequested')).toHaveLength(1);
+  });
+
+  test('noise at a standstill is not the wrong way when fixes have no heading', () => {
+    const drive = startTestDrive(buildRouteThrough(STRAIGHT));
+    drive.driveAlong(
+      [
+        [0, 0],
+        [500, 0],
+      ],
+      10,
+      { speedMps: null, headingDeg: null }
+    );
+    for (const eastM of [500, 510, 520, 505, 490, 488, 485, 495])
+      drive.sendFix([eastM, 0]);
+    expect(drive.listEvents('offRouteDetected')).toEqual([]);
+  });
+
   test('a long driveway counts as route', () => {
     const drive = startTestDrive(
       buildRouteThrough(STRAIGHT, { start: [0, -600] })
@@ -151,6 +184,18 @@ describe('requests', () => {
     expect(drive.listEvents('rerouteRequested')[0]).not.toHaveProperty(
       'headingDeg'
     );
+  });
+
+  test('a request never starts from an outlier', () => {
+    const drive = startTestDrive(buildRouteThrough(CORNER));
+    drive.driveAlong([
+      [0, 0],
+      [586, 0],
+    ]);
+    drive.sendFix([600, 300], { speedMps: 15, headingDeg: 90 });
+    expect(drive.listEvents('rerouteRequested')).toMatchObject([
+      { start: toFixturePoint([585, 0]) },
+    ]);
   });
 
   test('no second request is made while one is pending', () => {

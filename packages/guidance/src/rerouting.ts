@@ -1,5 +1,6 @@
 // Decides when to ask for a new route: one request at a time, with backoff.
 import { toLonLat } from '@throughline/shared';
+import { getTrustedPoint } from './motion';
 import type { GuidanceState, GuidanceUpdate, RerouteState } from './state';
 
 const INITIAL_BACKOFF_MS = 2000;
@@ -29,7 +30,7 @@ export function requestRerouteIfDue(state: GuidanceState): GuidanceUpdate {
     events: [
       {
         type: 'rerouteRequested',
-        start: motion.point,
+        start: getTrustedPoint(motion),
         ...(motion.headingDeg !== null && { headingDeg: motion.headingDeg }),
         ...(state.isStopAhead && route.stop && { stop: toLonLat(route.stop) }),
       },

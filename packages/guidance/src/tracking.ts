@@ -8,7 +8,7 @@ import { getLeg } from './routeIndex';
 import type { Anchor, GuidanceState } from './state';
 import { confirmProgress } from './stepProgress';
 
-const OFF_ROUTE_DISTANCE_M = 60;
+export const OFF_ROUTE_DISTANCE_M = 60;
 const OFF_ROUTE_FIX_COUNT = 3;
 /** Less than the off-route distance, so that the two states do not alternate. */
 const REJOIN_DISTANCE_M = 40;
@@ -18,8 +18,12 @@ export const ON_ROAD_DISTANCE_M = 25;
 /** Movement along the route that GPS noise can explain. */
 const NOISE_DISTANCE_M = 25;
 const WRONG_WAY_HEADING_DEG = 120;
-/** Backward movement that means the wrong way even without a heading. */
-const WRONG_WAY_DISTANCE_M = 80;
+/** Backward movement that means the wrong way, by the evidence of the heading. */
+const MAX_BACKTRACK_M = {
+  reportedHeading: 25,
+  derivedHeading: 55,
+  anyHeading: 80,
+};
 const STANDSTILL_SPEED_MPS = 0.5;
 
 const FOLLOWING_ROUTE = {
@@ -38,12 +42,13 @@ export function trackMotion(
 
   const match = matchNearProgress(state, motion);
   if (!match || match.offsetM > ON_ROAD_DISTANCE_M) {
-    const accessOffsetM = computeAccessOffsetM(state, motion.point);
+    const accessOffsetM = computeAccessOffsetM(state, motion);
     if (accessOffsetM <= (match?.offsetM ?? OFF_ROUTE_DISTANCE_M)) {
       return { ...state, ...FOLLOWING_ROUTE, isOnAccessPath: true };
     }
   }
-  if (!match || isWrongWay(state, match)) return trackDeviation(state, motion);
+  if (!match || isWrongWay(state, motion, match))
+    return trackDeviation(state, motion);
   if (motion.isOutlier) return { ...state, offRouteFixCount: 0 };
   return followMatch(state, motion, match);
 }
@@ -73,10 +78,20 @@ function matchNearProgress(state: GuidanceState, motion: Motion): Match | null {
   );
 }
 
-function isWrongWay(state: GuidanceState, match: Match): boolean {
-  const isHeadingBack = match.headingErrorDeg > WRONG_WAY_HEADING_DEG;
+function isWrongWay(
+  state: GuidanceState,
+  motion: Motion,
+  match: Match
+): boolean {
   const backtrackM = state.confirmedAlongM - match.distanceAlongM;
-  return backtrackM > (isHeadingBack ? NOISE_DISTANCE_M : WRONG_WAY_DISTANCE_M);
+  if (match.headingErrorDeg <= WRONG_WAY_HEADING_DEG)
+    return backtrackM > MAX_BACKTRACK_M.anyHeading;
+  return (
+    backtrackM >
+    (motion.isHeadingDerived
+      ? MAX_BACKTRACK_M.derivedHeading
+      : MAX_BACKTRACK_M.reportedHeading)
+  );
 }
 
 function followMatch(

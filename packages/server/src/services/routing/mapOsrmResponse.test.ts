@@ -235,6 +235,26 @@ describe('a step', () => {
       'At the roundabout, turn left onto Elm Street',
     ],
     [
+      { modifier: 'left', name: 'Stone Ave', ref: 'US 80 Hist' },
+      'Turn left onto Stone Avenue',
+    ],
+    [
+      { type: 'new name', modifier: 'left', name: 'Elm St' },
+      'Bear left onto Elm Street',
+    ],
+    [
+      { type: 'end of road', modifier: 'sharp left', name: '*****' },
+      'Make a sharp left',
+    ],
+    [
+      {
+        type: 'fork',
+        modifier: 'right',
+        destinations: 'Alvernon NB - 29th St',
+      },
+      'Keep right toward Alvernon northbound',
+    ],
+    [
       { type: 'rotary', exit: 12 },
       'Enter the roundabout and take the twelfth exit',
     ],

@@ -65,12 +65,15 @@ function readStepSignage(step: OsrmStep): Signage {
     step.name === step.ref
       ? ''
       : step.name.replace(` (${step.ref})`, '').split(';')[0]!.trim();
-  const taggedRefs = parseRoadRefs(step.ref ?? '');
+  // A decommissioned highway's number is on few signs.
+  const taggedRefs = parseRoadRefs(step.ref ?? '').filter(
+    ref => !name || ref.qualifier !== 'Historic'
+  );
   const refs = taggedRefs.length > 0 ? taggedRefs : parseRoadRefs(name);
   // OSRM's format is "ref, ref: name, name", and either part can be absent.
-  const destinations = splitList(step.destinations, /[:,;]/);
+  const destinations = splitList(step.destinations, /[:,;]| - /);
   return {
-    name: isKnownByNumber(step, name, refs) ? '' : name,
+    name: isReadable(name) && !isKnownByNumber(step, name, refs) ? name : '',
     refs,
     destinationRefs: destinations.flatMap(text => parseRoadRef(text) ?? []),
     destinationNames: destinations.filter(text => !parseRoadRef(text)),
@@ -105,6 +108,11 @@ function signToward(link: Signage, road: Signage): Signage {
 function splitList(text: string | undefined, separator: RegExp): string[] {
   const items = text?.split(separator).map(item => item.trim()) ?? [];
   return [...new Set(items)].filter(Boolean);
+}
+
+/** The map data has a few placeholder names, such as a row of asterisks. */
+function isReadable(name: string): boolean {
+  return /[\p{L}\d]/u.test(name);
 }
 
 /** A freeway's signs show its number, and seldom its memorial name. */

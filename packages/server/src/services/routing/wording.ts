@@ -133,7 +133,8 @@ function composeInstruction(context: StepContext, style: TextStyle): string {
       },
       { formatToken: (token, value) => tokens[token] ?? value }
     )
-    .replace(' towards ', ' toward ');
+    .replace(' towards ', ' toward ')
+    .replace(/^Continue (left|right)/, 'Bear $1');
 
   if (maneuver.type === 'roundabout turn') {
     return `At the roundabout, ${instruction.charAt(0).toLowerCase()}${instruction.slice(1)}`;
@@ -161,6 +162,9 @@ function selectTemplate({ maneuver, exits }: OsrmStep): OsrmStep['maneuver'] {
   if ((type === 'turn' || type === 'fork') && modifier === 'straight') {
     return { type: 'end of road', modifier };
   }
+  // "Make a sharp left", rather than "Turn sharp left".
+  if (type === 'end of road' && modifier.includes(' '))
+    return { type: 'turn', modifier };
   return { ...maneuver, modifier };
 }
 
