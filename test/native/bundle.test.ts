@@ -2,18 +2,25 @@
 import { expect, test } from 'vitest';
 import { findDevelopmentModules } from '../../packages/mobile/scripts/findDevelopmentModules.mjs';
 
+const ROOT_DIRECTORY = '/home/dev/throughline';
+
+function checkModules(relativePaths) {
+  const modulePaths = relativePaths.map(file => `${ROOT_DIRECTORY}/${file}`);
+  return findDevelopmentModules(modulePaths, ROOT_DIRECTORY);
+}
+
 test('finds fakes, test helpers and tests', () => {
-  const modulePaths = [
+  const files = [
     'dev/fakes/fakeSpeech.ts',
     'test/support/renderApp.tsx',
     'packages/mobile/App.test.tsx',
   ];
-  expect(findDevelopmentModules(modulePaths)).toEqual(modulePaths);
+  expect(checkModules(files)).toEqual(files);
 });
 
 test("accepts the app, and a library's own dev directory", () => {
   expect(
-    findDevelopmentModules([
+    checkModules([
       'packages/mobile/App.tsx',
       'node_modules/library/dev/index.js',
     ])

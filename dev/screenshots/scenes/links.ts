@@ -24,7 +24,7 @@ export const linkScenes: Scenes = {
     await app.openLink(
       buildCoordinatesLink(server.url, { ...region.start, label: LONG_LABEL })
     );
-    await getButton(app, 'Directions').waitFor();
+    await getButton(app, 'Remove pin').waitFor();
     await capture('link-pin-long-label');
 
     await app.setSignal('offline');

@@ -43,8 +43,11 @@ export const searchScenes: Scenes = {
     await app.map.setView(toLonLat(region.start), 5);
     await searchUntil(app, 'pizza', 'Zoom in to search this area');
     await capture('search-area-too-large');
+  },
 
-    await app.map.setView(toLonLat(region.start), 15);
+  async searchWithoutSignal({ launchApp, capture }) {
+    const app = await launchApp();
+    await openSearch(app);
     await app.setSignal('hanging');
     await searchUntil(app, 'bakery', 'Searching…');
     await capture('search-loading');

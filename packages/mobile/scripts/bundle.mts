@@ -37,13 +37,13 @@ function bundlePlatform(platform: string): void {
     '--minify=false',
     `--bundle-output=${bundleFile}`,
     `--sourcemap-output=${sourceMapFile}`,
-    `--sourcemap-sources-root=${ROOT_DIRECTORY}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ]);
 
   const { sources } = JSON.parse(readFileSync(sourceMapFile, 'utf8')) as {
     sources: string[];
   };
-  const developmentModules = findDevelopmentModules(sources);
+  const developmentModules = findDevelopmentModules(sources, ROOT_DIRECTORY);
   if (developmentModules.length > 0) {
     throw new Error(
       `The ${platform} bundle must hold no development module, found: ${developmentModules.join(', ')}`
