@@ -137,3 +137,33 @@ test('the end of the drive removes the vehicle and levels the map', async ({
     await mapPage.page.getByRole('img', { name: 'Your vehicle' }).count()
   ).toBe(0);
 });
+
+test('draws what arrived while the WebGL context was lost', async ({
+  openMapPage,
+}) => {
+  const { mapPage, progress } = await startDrive(openMapPage);
+  const extension = await mapPage.page.evaluateHandle(async () => {
+    const map = window.probedMaps.mapLibre;
+    const extension = map
+      .getCanvas()
+      .getContext('webgl2')
+      .getExtension('WEBGL_lose_context');
+    extension.loseContext();
+    await map.once('webglcontextlost');
+    return extension;
+  });
+  await mapPage.send({
+    type: 'setDriveProgress',
+    progress: { ...progress, maneuverAlongM: DISTANCE_ALONG_M + 100 },
+  });
+  await extension.evaluate(async extension => {
+    extension.restoreContext();
+    await window.probedMaps.mapLibre.once('style.load');
+  });
+  await mapPage.map.waitUntilDrawn();
+
+  const features = await mapPage.map.getRenderedFeatures();
+  expect(features.map(({ layerId }) => layerId)).toEqual(
+    expect.arrayContaining(['ground-street', 'route-ahead', 'maneuver'])
+  );
+});

@@ -174,3 +174,42 @@ test("accepts the app's messages on document, and none from a window", async ({
     mapPage.messages.filter(({ type }) => type === 'response')
   ).toHaveLength(1);
 });
+
+test('zooms with a pinch', async ({ openMapPage }) => {
+  const mapPage = await openMapPage({ hasTouch: true });
+  await showPoint(mapPage, START, 13);
+  const session = await mapPage.page.context().newCDPSession(mapPage.page);
+  for (const [type, spreadPx] of [
+    ['touchStart', 40],
+    ['touchMove', 60],
+    ['touchMove', 80],
+  ]) {
+    const touchPoints = [-1, 1].map(side => ({
+      x: 195 + side * spreadPx,
+      y: 400,
+    }));
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+
+  const { viewport } = await mapPage.waitForMessage(
+    'viewportChanged',
+    message => message.isUserGesture
+  );
+  expect(viewport.zoom).toBeCloseTo(14, 1);
+});
+
+test('zooms in one level with a double click', async ({ openMapPage }) => {
+  const mapPage = await openMapPage();
+  await showPoint(mapPage, START, 13);
+  await mapPage.page.mouse.dblclick(100, 300);
+
+  const { viewport } = await mapPage.waitForMessage(
+    'viewportChanged',
+    message => message.isUserGesture
+  );
+  expect(viewport.zoom).toBe(14);
+});

@@ -83,8 +83,11 @@ export async function createMaps({
   })
     .addTo(leafletMap)
     .getMaplibreMap();
+  // The sources are absent while the WebGL context is lost.
   const reloadTiles = (): void =>
-    VECTOR_SOURCE_IDS.forEach(sourceId => glMap.refreshTiles(sourceId));
+    VECTOR_SOURCE_IDS.filter(sourceId => glMap.getSource(sourceId)).forEach(
+      sourceId => glMap.refreshTiles(sourceId)
+    );
   addProtocol(
     TILE_PROTOCOL,
     createTileLoader({ connection, corridor, reloadTiles })

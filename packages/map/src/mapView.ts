@@ -10,6 +10,7 @@ import {
   type MarkerOverlay,
 } from './overlays/markerOverlay';
 import { createRouteOverlay, type RouteOverlay } from './overlays/routeOverlay';
+import { createStyleInputs } from './style/styleInputs';
 
 export interface Appearance {
   colorScheme: ColorScheme;
@@ -39,7 +40,8 @@ export async function createMapView(
       if (drive.releaseCamera()) emit({ type: 'cameraReleased' });
     },
   });
-  const routes = createRouteOverlay(glMap, camera.getPose);
+  const style = createStyleInputs(glMap);
+  const routes = createRouteOverlay(glMap, style, camera.getPose);
   const drive = createDriveView(glMap, camera, routes);
 
   watchPresses(options.container, {
@@ -59,10 +61,10 @@ export async function createMapView(
     camera,
     routes,
     drive,
-    markers: createMarkerOverlay(glMap),
+    markers: createMarkerOverlay(style),
     whenLoaded: glMap.once('load'),
     setAppearance({ colorScheme, isMotionReduced }) {
-      glMap.setGlobalStateProperty('colorScheme', colorScheme);
+      style.setState('colorScheme', colorScheme);
       camera.setMotionReduced(isMotionReduced);
       drive.setMotionReduced(isMotionReduced);
     },

@@ -84,11 +84,16 @@ export function createPoseAnimator(
   return {
     getDrawnPose,
     startTransition(durationMs) {
+      const startMs = performance.now();
+      // A change of the insets must not cut a long flight short.
+      const remainingMs = transition
+        ? transition.startMs + transition.durationMs - startMs
+        : 0;
       overridePose = getDrawnPose();
       transition = {
         from: overridePose,
-        startMs: performance.now(),
-        durationMs,
+        startMs,
+        durationMs: Math.max(durationMs, remainingMs),
       };
       cancelAnimationFrame(frameRequestId);
       frameRequestId = requestAnimationFrame(drawFrame);

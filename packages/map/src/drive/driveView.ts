@@ -129,9 +129,6 @@ export function createDriveView(
       isMotionReduced = value;
     },
     setProgress(newProgress) {
-      if (!progress !== !newProgress) {
-        glMap.setGlobalStateProperty('isDriving', newProgress !== null);
-      }
       progress = newProgress;
       if (!progress) return endDrive();
       measureFixInterval();

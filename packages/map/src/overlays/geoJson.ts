@@ -1,8 +1,6 @@
-// Builds GeoJSON features and hands them to a source of the style.
+// Builds GeoJSON features.
 import type { LonLat } from '@throughline/shared';
 import type { Feature, GeoJsonProperties, LineString, Point } from 'geojson';
-import type { GeoJSONSource, Map as GlMap } from 'maplibre-gl';
-import type { OverlaySourceId } from '../style/buildStyle';
 
 export function buildPointFeature(
   coordinates: LonLat,
@@ -24,14 +22,4 @@ export function buildLineFeature(
     geometry: { type: 'LineString', coordinates },
     properties,
   };
-}
-
-export function setFeatures(
-  glMap: GlMap,
-  sourceId: OverlaySourceId,
-  features: Feature[]
-): void {
-  void glMap
-    .getSource<GeoJSONSource>(sourceId)!
-    .setData({ type: 'FeatureCollection', features });
 }

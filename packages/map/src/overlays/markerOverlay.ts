@@ -6,16 +6,16 @@ import {
   type Place,
   type PositionFix,
 } from '@throughline/shared';
-import type { Map as GlMap } from 'maplibre-gl';
 import { computeMetersPerPixel } from '../camera/pose';
-import { buildPointFeature, setFeatures } from './geoJson';
+import type { StyleInputs } from '../style/styleInputs';
+import { buildPointFeature } from './geoJson';
 
 export interface MarkerOverlay {
   setCategoryFilter(category: Category | null): void;
   setResults(places: Place[]): void;
   setPin(place: Place | null): void;
   setPosition(fix: PositionFix | null): void;
-  /** During a drive the vehicle replaces the position dot. */
+  /** A drive hides most markers, and the vehicle replaces the position dot. */
   setDriving(isDriving: boolean): void;
 }
 
@@ -31,7 +31,7 @@ function isSamePosition(a: PositionFix | null, b: PositionFix | null): boolean {
   return changeM < MIN_POSITION_CHANGE_M;
 }
 
-export function createMarkerOverlay(glMap: GlMap): MarkerOverlay {
+export function createMarkerOverlay(style: StyleInputs): MarkerOverlay {
   let results: Place[] = [];
   let pin: Place | null = null;
   let latestFix: PositionFix | null = null;
@@ -44,33 +44,32 @@ export function createMarkerOverlay(glMap: GlMap): MarkerOverlay {
       .map((place, resultIndex) =>
         buildPointFeature(toLonLat(place), { ...place, resultIndex })
       );
-    setFeatures(glMap, 'results', features);
+    style.setFeatures('results', features);
   }
 
   function drawPosition(): void {
     const fix = isDriving ? null : latestFix;
     if (isSamePosition(fix, drawnFix)) return;
     drawnFix = fix;
-    if (!fix) return setFeatures(glMap, 'position', []);
+    if (!fix) return style.setFeatures('position', []);
     const radiusAtZoom0Px = fix.accuracyM / computeMetersPerPixel(fix.lat, 0);
-    setFeatures(glMap, 'position', [
+    style.setFeatures('position', [
       buildPointFeature(toLonLat(fix), { radiusAtZoom0Px }),
     ]);
   }
 
   return {
     setCategoryFilter(category) {
-      glMap.setGlobalStateProperty('category', category);
+      style.setState('category', category);
     },
     setResults(places) {
       results = places;
-      glMap.setGlobalStateProperty('hasResults', places.length > 0);
+      style.setState('hasResults', places.length > 0);
       drawResults();
     },
     setPin(place) {
       pin = place;
-      setFeatures(
-        glMap,
+      style.setFeatures(
         'pin',
         pin ? [buildPointFeature(toLonLat(pin), pin)] : []
       );
@@ -82,6 +81,7 @@ export function createMarkerOverlay(glMap: GlMap): MarkerOverlay {
     },
     setDriving(value) {
       isDriving = value;
+      style.setState('isDriving', isDriving);
       drawPosition();
     },
   };

@@ -6,7 +6,8 @@ import {
 } from '@throughline/shared';
 import type { Map as GlMap } from 'maplibre-gl';
 import { computeMetersPerPixel, type Pose } from '../camera/pose';
-import { buildLineFeature, buildPointFeature, setFeatures } from './geoJson';
+import type { StyleInputs } from '../style/styleInputs';
+import { buildLineFeature, buildPointFeature } from './geoJson';
 import {
   buildAheadFeatures,
   buildEndpointFeatures,
@@ -33,6 +34,7 @@ const MAX_ANGLE_CHANGE_DEG = 8;
 
 export function createRouteOverlay(
   glMap: GlMap,
+  style: StyleInputs,
   getPose: () => Pose
 ): RouteOverlay {
   let routes: MeasuredRoute[] = [];
@@ -40,21 +42,18 @@ export function createRouteOverlay(
   let selectedRoute: MeasuredRoute | null = null;
   let drawnProgress: { drivenM: number; pose: Pose } | null = null;
   let drawnManeuverM: number | null = null;
-  let firstSectionIndex = 0;
 
   function drawRoutes(): void {
     selectedRoute = routes.find(route => route.id === selectedRouteId) ?? null;
     const alternatives = routes
       .filter(route => route !== selectedRoute)
       .map(route => buildLineFeature(route.geometry, { routeId: route.id }));
-    setFeatures(glMap, 'alternatives', selectedRoute ? alternatives : []);
-    setFeatures(
-      glMap,
+    style.setFeatures('alternatives', selectedRoute ? alternatives : []);
+    style.setFeatures(
       'routeSections',
       selectedRoute ? buildSectionFeatures(selectedRoute.line) : []
     );
-    setFeatures(
-      glMap,
+    style.setFeatures(
       'routePoints',
       selectedRoute ? buildEndpointFeatures(selectedRoute) : []
     );
@@ -73,13 +72,7 @@ export function createRouteOverlay(
         isSelected: route === selectedRoute,
       })
     );
-    setFeatures(glMap, 'routeLabels', labels);
-  }
-
-  function setFirstSectionIndex(index: number): void {
-    if (index === firstSectionIndex) return;
-    firstSectionIndex = index;
-    glMap.setGlobalStateProperty('firstSectionIndex', index);
+    style.setFeatures('routeLabels', labels);
   }
 
   function isProgressCurrent(drivenM: number, pose: Pose): boolean {
@@ -96,30 +89,28 @@ export function createRouteOverlay(
 
   function setDrivenDistance(drivenM: number | null): void {
     if (drivenM === null || !selectedRoute) {
-      if (drawnProgress) setFeatures(glMap, 'routeAhead', []);
+      if (drawnProgress) style.setFeatures('routeAhead', []);
       drawnProgress = null;
-      setFirstSectionIndex(0);
+      style.setState('firstSectionIndex', 0);
       return;
     }
     const pose = getPose();
     if (isProgressCurrent(drivenM, pose)) return;
     drawnProgress = { drivenM, pose };
     const screenHeightPx = window.innerHeight;
-    setFeatures(
-      glMap,
+    style.setFeatures(
       'routeAhead',
       buildAheadFeatures(selectedRoute.line, drivenM, (from, to) =>
         computeWidthScale(pose, screenHeightPx, from, to)
       )
     );
-    setFirstSectionIndex(getFirstSectionIndex(drivenM));
+    style.setState('firstSectionIndex', getFirstSectionIndex(drivenM));
   }
 
   function setManeuver(maneuverAlongM: number | null): void {
     if (maneuverAlongM === drawnManeuverM) return;
     drawnManeuverM = maneuverAlongM;
-    setFeatures(
-      glMap,
+    style.setFeatures(
       'maneuver',
       selectedRoute && maneuverAlongM !== null
         ? buildManeuverFeatures(selectedRoute.line, maneuverAlongM)

@@ -1,5 +1,5 @@
 // The map style: its sources, its global state and the order of its layers.
-import type { ColorScheme } from '@throughline/shared';
+import type { Category, ColorScheme } from '@throughline/shared';
 import type {
   LayerSpecification,
   SourceSpecification,
@@ -49,6 +49,16 @@ export const VECTOR_SOURCE_IDS = [TILE_SOURCE_ID, OVERVIEW_SOURCE_ID];
 
 const OVERLAY_SOURCE_IDS = [...MARKER_SOURCE_IDS, ...ROUTE_SOURCE_IDS];
 export type OverlaySourceId = (typeof OVERLAY_SOURCE_IDS)[number];
+
+/** The values that `global-state` expressions read. */
+export interface GlobalState {
+  colorScheme: ColorScheme;
+  category: Category | null;
+  hasResults: boolean;
+  isDriving: boolean;
+  /** The first section of the route that is drawn as lying ahead. */
+  firstSectionIndex: number;
+}
 
 const EMPTY_OVERLAY_SOURCE: SourceSpecification = {
   type: 'geojson',
