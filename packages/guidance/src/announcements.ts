@@ -1,32 +1,29 @@
 // Decides which line about the next maneuver is due. A maneuver has up to three
 // stages, each spoken at most once: at 800 m, at 150 m, and at the maneuver.
-import { clamp, METERS_PER_MILE, type Step } from '@throughline/shared';
+import { METERS_PER_MILE } from '@throughline/shared';
+import {
+  computeFinalDistanceM,
+  getApproach,
+  isWarningDue,
+  LATE_WARNING_FRACTION,
+  type Approach,
+} from './approach';
 import {
   appendLength,
   composeChain,
   composeStretch,
   composeWarning,
   isRenaming,
-  isRoundaboutExit,
   listChainedSteps,
   needsNoWarning,
 } from './phrases';
-import { getLeg, getStepLengthM } from './routeIndex';
+import { getLeg } from './routeIndex';
 import type { GuidanceState, GuidanceUpdate } from './state';
 import { getDistanceToManeuverM } from './stepProgress';
 
 const FAR_WARNING_M = 800;
 const NEAR_WARNING_M = 150;
-/** A warning is skipped once this fraction of its distance is all that is left. */
-const LATE_WARNING_FRACTION = 0.75;
-const FINAL_LEAD_S = 2.5;
-const MIN_FINAL_DISTANCE_M = 25;
-const MAX_FINAL_DISTANCE_M = 80;
-const CROSS_STREET_HALF_WIDTH_M = 5;
-/** Less than the distance between two exits of a small roundabout. */
-const ROUNDABOUT_EXIT_DISTANCE_M = 12;
 const LONG_STRETCH_M = 2 * METERS_PER_MILE;
-const FIX_INTERVAL_S = 1;
 /** With less time than this left, naming a maneuver only provokes a swerve. */
 const REACTION_TIME_S = 1.5;
 /** The time that an ordinary line takes to speak. */
@@ -36,44 +33,29 @@ const HIGHWAY_SPEED_MPS = 22;
 /** Values of `stageCount` after each stage. */
 const STAGE = { none: 0, stretch: 1, far: 2, near: 3, final: 4 } as const;
 
-/** The driver's relation to the next maneuver. */
-interface Approach {
-  state: GuidanceState;
-  currentStep: Step;
-  targetStep: Step;
-  targetStepIndex: number;
-  distanceM: number;
-  speedMps: number;
-}
-
 interface Line {
   text: string;
   stageCount: number;
   isUrgent?: boolean;
+  renamedStepIndex?: number;
 }
 
 export function announceManeuver(state: GuidanceState): GuidanceUpdate {
-  const { announcement, route, stepIndex } = state;
+  const { announcement } = state;
   const isPositionKnown = state.motion !== null || state.isSearchingForGps;
   if (!isPositionKnown || state.offRouteFixCount > 0)
     return { state, events: [] };
 
-  const targetStepIndex = stepIndex + 1;
-  const approach: Approach = {
-    state,
-    currentStep: route.steps[stepIndex]!,
-    targetStep: route.steps[targetStepIndex]!,
-    targetStepIndex,
-    distanceM: getDistanceToManeuverM(state),
-    speedMps: state.motion?.speedMps ?? 0,
-  };
+  const approach = getApproach(state);
+  const { targetStepIndex } = approach;
   const stageCount =
     announcement.targetStepIndex === targetStepIndex
       ? announcement.stageCount
       : STAGE.none;
   const line = announcement.opening
     ? composeOpening(approach)
-    : composeDueLine(approach, stageCount);
+    : (composeDueLine(approach, stageCount) ??
+      composeRenaming(approach, stageCount));
   if (!line) return { state, events: [] };
   return {
     state: {
@@ -82,6 +64,8 @@ export function announceManeuver(state: GuidanceState): GuidanceUpdate {
         opening: null,
         targetStepIndex,
         stageCount: line.stageCount,
+        renamedStepIndex:
+          line.renamedStepIndex ?? announcement.renamedStepIndex,
       },
     },
     events: [
@@ -105,7 +89,7 @@ function composeOpening(approach: Approach): Line | null {
   }
   // The line waits for the next step, or for the driver to miss the maneuver.
   if (distanceM <= speedMps * REACTION_TIME_S) return null;
-  if (distanceM <= computeFinalDistanceM(approach))
+  if (distanceM <= computeFinalDistanceM(targetStep, speedMps))
     return composeFinalLine(approach);
   if (distanceM >= LONG_STRETCH_M) return composeStretchLine(approach);
 
@@ -142,13 +126,12 @@ function composeDeparture({ state, currentStep, distanceM }: Approach): Line {
 }
 
 function composeDueLine(approach: Approach, stageCount: number): Line | null {
-  const { currentStep, targetStep, distanceM } = approach;
+  const { targetStep, distanceM, speedMps } = approach;
   if (distanceM <= 0) return null;
   if (stageCount < STAGE.stretch && distanceM >= LONG_STRETCH_M) {
-    // The line for a renaming has already given the length.
-    return isRenaming(currentStep) ? null : composeStretchLine(approach);
+    return composeStretchLine(approach);
   }
-  if (distanceM <= computeFinalDistanceM(approach)) {
+  if (distanceM <= computeFinalDistanceM(targetStep, speedMps)) {
     return stageCount < STAGE.final ? composeFinalLine(approach) : null;
   }
   if (needsNoWarning(targetStep)) return null;
@@ -170,16 +153,27 @@ function composeStretchLine({ currentStep, distanceM }: Approach): Line {
   };
 }
 
-/** True at the fix nearest to `warningM`, and for a while after it. */
-function isWarningDue(
-  { state, distanceM, speedMps }: Approach,
-  warningM: number
-): boolean {
-  return (
-    getStepLengthM(state.routeIndex, state.stepIndex) >= warningM &&
-    distanceM <= warningM + (speedMps * FIX_INTERVAL_S) / 2 &&
-    distanceM >= warningM * LATE_WARNING_FRACTION
-  );
+/** A new road name is mentioned once, unless a real maneuver is close. */
+function composeRenaming(
+  { state, currentStep, distanceM, speedMps }: Approach,
+  stageCount: number
+): Line | null {
+  const nextStepIndex = state.stepIndex + 1;
+  const nextStep = state.route.steps[nextStepIndex]!;
+  const isDue =
+    isRenaming(nextStep) &&
+    nextStep.street !== currentStep.street &&
+    nextStepIndex !== state.announcement.renamedStepIndex &&
+    getDistanceToManeuverM(state) <=
+      computeFinalDistanceM(nextStep, speedMps) &&
+    distanceM > NEAR_WARNING_M + speedMps * LINE_DURATION_S;
+  return isDue
+    ? {
+        text: nextStep.spokenInstruction,
+        stageCount,
+        renamedStepIndex: nextStepIndex,
+      }
+    : null;
 }
 
 function composeNearWarning(
@@ -207,6 +201,7 @@ function composeFinalLine({
   state,
   targetStep,
   targetStepIndex,
+  lengthM,
   speedMps,
 }: Approach): Line | null {
   // An arrival is announced when it happens.
@@ -215,14 +210,6 @@ function composeFinalLine({
   const hasSetOff =
     state.distanceAlongM > getLeg(state.routeIndex, state.isStopAhead).startM;
   if (!hasSetOff && !state.announcement.opening) return null;
-  if (isRenaming(targetStep) && targetStep.distanceM >= LONG_STRETCH_M) {
-    return {
-      text: appendLength(targetStep.spokenInstruction, targetStep.distanceM),
-      stageCount: STAGE.final,
-    };
-  }
-  const stepDurationS =
-    getStepLengthM(state.routeIndex, state.stepIndex) / speedMps;
   return {
     text: composeChain(
       targetStep.spokenInstruction,
@@ -230,21 +217,7 @@ function composeFinalLine({
     ),
     stageCount: STAGE.final,
     // After a very short step, the previous maneuver's line may still be playing.
-    isUrgent: stepDurationS > LINE_DURATION_S && !needsNoWarning(targetStep),
+    isUrgent:
+      lengthM > speedMps * LINE_DURATION_S && !needsNoWarning(targetStep),
   };
-}
-
-/** A line without a distance must not be mistaken for a street before the turn. */
-function computeFinalDistanceM({ targetStep, speedMps }: Approach): number {
-  if (isRoundaboutExit(targetStep)) return ROUNDABOUT_EXIT_DISTANCE_M;
-  const leadM = clamp(
-    speedMps * FINAL_LEAD_S,
-    MIN_FINAL_DISTANCE_M,
-    MAX_FINAL_DISTANCE_M
-  );
-  const afterCrossStreetM =
-    (targetStep.crossStreetDistanceM ?? Infinity) - CROSS_STREET_HALF_WIDTH_M;
-  // The line stays due for long enough that one of two fixes triggers it.
-  const lastChanceM = speedMps * 2 * FIX_INTERVAL_S;
-  return Math.min(leadM, Math.max(afterCrossStreetM, lastChanceM));
 }

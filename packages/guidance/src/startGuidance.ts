@@ -55,6 +55,7 @@ export function startGuidance(
       opening: resumeStepIndex === undefined ? 'departure' : 'update',
       targetStepIndex: stepIndex + 1,
       stageCount: 0,
+      renamedStepIndex: null,
     },
     isStopAhead,
     hasArrived: false,

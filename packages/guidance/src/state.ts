@@ -26,6 +26,8 @@ export interface AnnouncementState {
   targetStepIndex: number;
   /** How many stages of that maneuver's announcement are spoken or skipped. */
   stageCount: number;
+  /** The latest step whose change of name was spoken. */
+  renamedStepIndex: number | null;
 }
 
 export interface GuidanceState {

@@ -13,6 +13,9 @@ test.each([
   ['Avenue of the Americas', 'Avenue of the Americas'],
   ['  East  22nd Street ', 'E 22nd St'],
   ['W River Rd', 'W River Rd'],
+  ['350 East Congress Street', '350 E Congress St'],
+  ['12–14 North Street', '12–14 North St'],
+  ['100 Avenue', '100 Ave'],
   ['West', 'West'],
   ['', ''],
 ])('"%s" is displayed as "%s"', (name, expectedText) => {

@@ -47,6 +47,9 @@ export const DIRECTION_ABBREVIATIONS: ReadonlyMap<string, string> = new Map(
 const STREET_TYPES = new Set([...STREET_TYPE_ABBREVIATIONS].flat());
 const DIRECTIONS = new Set([...DIRECTION_ABBREVIATIONS].flat());
 
+/** "350", "12B" or "12–14", before at least two more words. */
+const HOUSE_NUMBER_PATTERN = /^(\d+[A-Z]?(?:[-–]\d+)?) (\S+ .+)$/;
+
 export interface StreetNameParts {
   leadingDirection?: string;
   /** The words between the directions, including the street type. */
@@ -79,8 +82,10 @@ export function splitStreetName(name: string): StreetNameParts {
   return { leadingDirection, words, trailingDirection };
 }
 
-/** "West River Road" becomes "W River Rd". */
-export function abbreviateStreetName(name: string): string {
+/** "West River Road" becomes "W River Rd", also after a house number. */
+export function abbreviateStreetName(text: string): string {
+  const [, houseNumber = '', name = text] =
+    HOUSE_NUMBER_PATTERN.exec(text) ?? [];
   const { leadingDirection, words, trailingDirection } = splitStreetName(name);
   const abbreviateDirection = (word = ''): string =>
     DIRECTION_ABBREVIATIONS.get(word) ?? word;
@@ -90,10 +95,11 @@ export function abbreviateStreetName(name: string): string {
       : word
   );
   return [
+    houseNumber,
     abbreviateDirection(leadingDirection),
     ...abbreviatedWords,
     abbreviateDirection(trailingDirection),
   ]
-    .join(' ')
-    .trim();
+    .filter(Boolean)
+    .join(' ');
 }
