@@ -93,6 +93,24 @@ describe('pruneLayers', () => {
     ).toEqual([]);
   });
 
+  it('removes the jitter from the line of a road label', () => {
+    const line = [0, 5, 0, 5, 0, 5, 0].map((y, index) => ({
+      x: 20 * index,
+      y,
+    }));
+    const label = {
+      type: 2,
+      properties: { class: 'primary', name: 'Broadway' },
+      geometry: [line],
+    };
+
+    const layers = pruneLayers({ transportation_name: [label] }, 12);
+
+    expect(layers.transportation_name[0].geometry).toEqual([
+      [line[0], line[6]],
+    ]);
+  });
+
   it('joins consecutive equal lines without losing geometry or order', () => {
     const transportation = ['minor', 'minor', 'primary', 'minor'].map(
       (roadClass, y) => buildLine({ class: roadClass }, y)

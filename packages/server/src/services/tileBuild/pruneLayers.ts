@@ -1,17 +1,20 @@
 // Reduces a base map tile to the layers, features and attributes that the map
 // style draws.
 import { BASE_TILE_SCHEMA } from '@throughline/shared';
+import { ramerDouglasPeucker } from 'clipper2-ts';
 import { clipFeature } from './clipping';
 import { stitchLines } from './stitchLines';
 import {
   GEOMETRY_TYPE,
+  MAX_TILE_ZOOM,
   type TileFeature,
   type TileLayers,
   type TileProperties,
 } from './vectorTile';
 
 const STATE_ADMIN_LEVEL = 4;
-const LINE_LABEL_LAYERS = ['transportation_name', 'waterway'];
+/** In tile units. The highest zoom is also drawn magnified, so it keeps more. */
+const LABEL_TOLERANCE = { highestZoom: 3, lowerZooms: 12 };
 
 /** Conditions that the schema's class lists cannot express, by layer. */
 const FEATURE_FILTERS: Record<string, (feature: TileFeature) => boolean> = {
@@ -43,12 +46,33 @@ export function pruneLayers(layers: TileLayers, zoom: number): TileLayers {
       .filter(feature => feature.geometry.length > 0)
       .filter(feature => FEATURE_FILTERS[layerName]?.(feature) ?? true);
     prunedLayers[layerName] = mergeEqualFeatures(
-      LINE_LABEL_LAYERS.includes(layerName)
-        ? stitchLines(drawnFeatures)
-        : drawnFeatures
+      prepareLabelLines(layerName, drawnFeatures, zoom)
     );
   }
   return prunedLayers;
+}
+
+/** MapLibre places a label only on a line that is long and nearly straight. */
+function prepareLabelLines(
+  layerName: string,
+  features: TileFeature[],
+  zoom: number
+): TileFeature[] {
+  // A waterway's line is also drawn, so it keeps its shape.
+  if (layerName === 'waterway') return stitchLines(features);
+  if (layerName !== 'transportation_name') return features;
+  const tolerance =
+    zoom === MAX_TILE_ZOOM
+      ? LABEL_TOLERANCE.highestZoom
+      : LABEL_TOLERANCE.lowerZooms;
+  return stitchLines(features).map(feature => ({
+    ...feature,
+    geometry: feature.geometry.map(line => {
+      const simplified = ramerDouglasPeucker(line, tolerance);
+      // A small loop collapses to one point, which is not a valid line.
+      return simplified.length > 1 ? simplified : line;
+    }),
+  }));
 }
 
 function hasName({ properties }: TileFeature): boolean {
