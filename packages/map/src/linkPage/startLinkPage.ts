@@ -38,9 +38,9 @@ function drawState(view: MapView, state: LinkState): void {
     view.routes.selectRoute(id);
   } else {
     view.markers.setResults(
-      Object.entries(endpoints).map(([id, { lat, lon, label }]): Place => ({
+      Object.entries(endpoints).map(([id, { lat, lon }]): Place => ({
         id,
-        name: label,
+        name: '',
         lat,
         lon,
       }))
