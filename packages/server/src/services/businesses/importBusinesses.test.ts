@@ -113,6 +113,21 @@ describe('details', () => {
   });
 
   it.each([
+    ['330 S', 'South Oak Lane', '330 South Oak Lane'],
+    ['330 S', 'Scott Lane', '330 S Scott Lane'],
+    ['101;101 E', 'East Oak Lane;Oak Ln.', '101 East Oak Lane'],
+    ['2230, #120', 'Oak Lane', '2230 Oak Lane'],
+    ['9290 Ste 100', 'Oak Lane', '9290 Oak Lane'],
+  ])('joins %s and %s', async (houseNumber, street, address) => {
+    const node = buildNode({
+      shop: 'books',
+      'addr:housenumber': houseNumber,
+      'addr:street': street,
+    });
+    expect(await importFeatures(node)).toMatchObject([{ address }]);
+  });
+
+  it.each([
     ['Columbus, Georgia', [-84.988, 32.466], 'America/New_York'],
     ['Bullhead City, Arizona', [-114.565, 35.148], 'America/Phoenix'],
     ['Laughlin, Nevada', [-114.575, 35.163], 'America/Los_Angeles'],

@@ -34,8 +34,6 @@ interface QueueEntry {
 
 /** A cell with more matches than this is split into its four children. */
 const MAX_CELL_MATCHES = 64;
-/** A search of a limited area reads no larger cell. This one is 156 km at most. */
-const MIN_LIMITED_SEARCH_ZOOM = 8;
 
 /** Returns a generator of the rowids that match an FTS5 expression, nearest first. */
 export function prepareNearestRowids(
@@ -55,7 +53,6 @@ export function prepareNearestRowids(
     { center, bbox, radiusM = Infinity, category }
   ) {
     const categoryCode = category ? getCategoryCode(category) : null;
-    const minZoom = bbox || radiusM < Infinity ? MIN_LIMITED_SEARCH_ZOOM : 0;
     const queue = new TinyQueue<QueueEntry>(
       [],
       (first, second) => first.distanceM - second.distanceM
@@ -70,7 +67,6 @@ export function prepareNearestRowids(
 
     /** Null when the cell must be split. */
     function readCell(cell: Cell): number[] | null {
-      if (cell.zoom < minZoom) return null;
       const [firstKey, lastKey] = getKeyRange(cell);
       const rowids = selectRowids.all({
         expression,

@@ -37,6 +37,8 @@ export const NEARBY_RADIUS_M = 80_000;
 export interface PlaceQuery extends SearchScope {
   /** At least one word, from `splitWords`. */
   words: string[];
+  /** The worst `MATCH_QUALITY` to search for. */
+  worstQuality?: number;
 }
 
 export interface PlaceMatch {
@@ -78,14 +80,22 @@ export function preparePlaceMatcher(
     .prepare<[number], string>('SELECT place_json FROM places WHERE rowid = ?')
     .pluck();
 
-  return ({ words, category, center, bbox, radiusM = Infinity }) => {
+  return ({
+    words,
+    category,
+    center,
+    bbox,
+    radiusM = Infinity,
+    worstQuality = Infinity,
+  }) => {
     const matchesByRowid = new Map<number, PlaceMatch>();
     let nearbyCount = 0;
     let hasLiteralMatch = false;
 
     /** Adds the nearest matches that can still be among the results. */
     function collectMatches(quality: number, expression: string | null): void {
-      if (!expression || nearbyCount >= MAX_SEARCH_RESULTS) return;
+      if (!expression || quality > worstQuality) return;
+      if (nearbyCount >= MAX_SEARCH_RESULTS) return;
       const isFull = (): boolean => matchesByRowid.size >= MAX_SEARCH_RESULTS;
       // A distant correction is noise once the text matches as it was typed.
       const isNearbyOnly =
@@ -125,8 +135,8 @@ export function preparePlaceMatcher(
       collectMatches(MATCH_QUALITY.nameAndKind, matchNameAndKind(words));
       collectMatches(MATCH_QUALITY.words, matchWords(words, vocabulary));
     }
-    if (nearbyCount === 0 && !labelCategory) {
-      const { nameWithTypo, wordsWithTypo } = MATCH_QUALITY;
+    const { nameWithTypo, wordsWithTypo } = MATCH_QUALITY;
+    if (nearbyCount === 0 && !labelCategory && worstQuality >= nameWithTypo) {
       collectMatches(nameWithTypo, matchNameWithTypo(words, vocabulary));
       collectMatches(wordsWithTypo, matchWordsWithTypo(words, vocabulary));
     }

@@ -7,7 +7,7 @@ import {
   hasTypo,
   isExact,
   isNearby,
-  NEARBY_RADIUS_M,
+  MATCH_QUALITY,
   type PlaceQuery,
 } from '../businesses/placeMatcher';
 import {
@@ -82,9 +82,11 @@ export function searchIndex(
   query: PlaceQuery
 ): IndexResults {
   const namedTown = findNamedTown(index, query);
-  // "in tucson" is part of a name only if that business is nearby.
+  // "in tucson" is either a location or part of a name, as in "Made in Tucson".
   const matches = index.findPlaces(
-    namedTown?.hasPreposition ? { ...query, radiusM: NEARBY_RADIUS_M } : query
+    namedTown?.hasPreposition
+      ? { ...query, worstQuality: MATCH_QUALITY.namePrefix }
+      : query
   );
   const results = mergeMatches(index, query, matches);
   const isName = matches.filter(isNearby).some(hasMatchingName);
