@@ -23,6 +23,7 @@ import {
 import { addResponseHeaders, DATA_HEADERS } from './plugins/headers';
 import { addRateLimit, addUrlLengthLimit } from './plugins/limits';
 import { addOpenApi } from './plugins/openApi';
+import { addRequestQueue } from './plugins/requestQueue';
 import { appLinkRoutes } from './routes/appLinks';
 import { directionsRoutes } from './routes/directions';
 import { healthRoutes } from './routes/health';
@@ -82,6 +83,7 @@ export async function buildApp({
   app.setNotFoundHandler((_request, reply) =>
     sendError(reply, 'not_found', 'no endpoint has this method and path')
   );
+  addRequestQueue(app);
   addAccessLog(app, logger);
   addConnectionDraining(app);
   await addOpenApi(app);

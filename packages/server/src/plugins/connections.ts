@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 /** Aborts when the client disconnects before the response is complete. */
 export function createDisconnectSignal({ raw }: FastifyReply): AbortSignal {
   const controller = new AbortController();
+  if (raw.destroyed) controller.abort();
   raw.once('close', () => {
     if (!raw.writableFinished) controller.abort();
   });
