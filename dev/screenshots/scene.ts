@@ -5,7 +5,7 @@ import type { ScreenshotRegion } from './regions';
 export interface CaptureOptions {
   /** Adds the car mount's landscape to the two portrait screens. */
   hasLandscape?: boolean;
-  /** False where no map is loaded or visible, so none is waited for. */
+  /** False skips the wait for the map: it is hidden, or its tiles hang. */
   hasMap?: boolean;
 }
 

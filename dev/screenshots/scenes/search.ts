@@ -50,7 +50,7 @@ export const searchScenes: Scenes = {
     await openSearch(app);
     await app.setSignal('hanging');
     await searchUntil(app, 'bakery', 'Searching…');
-    await capture('search-loading');
+    await capture('search-loading', { hasMap: false });
 
     await app.setSignal('offline');
     await app.screen.getByText('No signal').first().waitFor();
