@@ -2,13 +2,15 @@ import { computeDistanceM, toLonLat } from '@throughline/shared';
 import { expect } from 'vitest';
 import { LANDMARKS } from '../../dev/sampleRegion/landmarks';
 import { isPageSaved, summarizeFeatures } from '../offline/pageCommands';
-import type { AppDriver } from '../support';
 import {
   chooseResult,
+  driveUntilBanner,
+  driveUntilText,
   getBannerLabel,
   getButton,
   openDirections,
   previewRoute,
+  startCachedDrive,
   startDrive,
   waitUntilCached,
 } from '../support/driveFlows';
@@ -16,26 +18,6 @@ import { createTest } from '../support/fixtures';
 
 const test = createTest();
 const { start, nearbyDestination, secondTown } = LANDMARKS;
-
-async function startCachedDrive(app: AppDriver) {
-  await previewRoute(app, nearbyDestination.name);
-  await waitUntilCached(app);
-  await startDrive(app);
-}
-
-function driveUntilBanner(app: AppDriver, pattern: RegExp) {
-  return app.car.driveUntil(
-    async () => pattern.test(await getBannerLabel(app)),
-    3
-  );
-}
-
-function driveUntilText(app: AppDriver, text: string) {
-  return app.car.driveUntil(
-    () => app.screen.getByText(text, { exact: true }).isVisible(),
-    3
-  );
-}
 
 test('check 5: a route from a searched start shows distance, ETA and steps, and caching reaches 100%', async ({
   launchApp,
@@ -64,7 +46,7 @@ test('check 7: a turn is spoken about 150 m before it, and mute silences the res
   launchApp,
 }) => {
   const app = await launchApp();
-  await startCachedDrive(app);
+  await startCachedDrive(app, nearbyDestination.name);
   await driveUntilBanner(app, /^In 0\.2 mi: Turn left onto 9th Ave/);
   await app.car.driveUntil(async () =>
     (await app.getSpokenLines()).some(line =>
@@ -87,7 +69,7 @@ test('check 8: a force-stopped drive resumes at the same step once the server is
   launchApp,
 }) => {
   const app = await launchApp();
-  await startCachedDrive(app);
+  await startCachedDrive(app, nearbyDestination.name);
   await driveUntilBanner(app, /Turn left onto 9th Ave/);
   await app.forceStop();
 
@@ -110,7 +92,7 @@ test('with the server unreachable, guidance continues, and a missed turn reroute
   launchApp,
 }) => {
   const app = await launchApp();
-  await startCachedDrive(app);
+  await startCachedDrive(app, nearbyDestination.name);
   await app.setSignal('offline');
   await driveUntilBanner(app, /ft: Turn left onto 9th Ave/);
   await app.screen
@@ -137,7 +119,7 @@ test('a renderer that is killed with the server unreachable recovers the map and
   launchApp,
 }) => {
   const app = await launchApp();
-  await startCachedDrive(app);
+  await startCachedDrive(app, nearbyDestination.name);
   await expect
     .poll(async () => (await app.map.getFrame()).evaluate(isPageSaved))
     .toBe(true);

@@ -1,6 +1,11 @@
 import { routeResponseSchema, toLonLat } from '@throughline/shared';
 import { expect } from 'vitest';
-import { getButton, previewRoute, startDrive } from '../support/driveFlows';
+import {
+  driveUntilText,
+  getButton,
+  previewRoute,
+  startDrive,
+} from '../support/driveFlows';
 import { createTest } from '../support/fixtures';
 
 const test = createTest({ data: 'real' });
@@ -23,10 +28,7 @@ test('a drive across downtown to Cafe Desta speaks each turn in order and arrive
   );
 
   await startDrive(app);
-  await app.car.driveUntil(
-    () => app.screen.getByText('You have arrived').isVisible(),
-    5
-  );
+  await driveUntilText(app, 'You have arrived');
 
   const expectedLines = turns.map(turn => turn.spokenInstruction);
   const spokenTurns = (await app.getSpokenLines())

@@ -1,6 +1,8 @@
 // Plans and drives a route in the app as a user does.
 import type { AppDriver } from './appDriver';
 
+const FIXES_PER_CHECK = 3;
+
 export function getButton(app: AppDriver, name: string | RegExp) {
   return app.screen.getByRole('button', { name, exact: true });
 }
@@ -50,4 +52,30 @@ export async function waitUntilCached(app: AppDriver): Promise<void> {
 export async function startDrive(app: AppDriver): Promise<void> {
   await getButton(app, 'Start drive').click();
   await getButton(app, 'End').waitFor();
+}
+
+export async function startCachedDrive(
+  app: AppDriver,
+  destination: string
+): Promise<void> {
+  await previewRoute(app, destination);
+  await waitUntilCached(app);
+  await startDrive(app);
+}
+
+export function driveUntilBanner(
+  app: AppDriver,
+  pattern: RegExp
+): Promise<void> {
+  return app.car.driveUntil(
+    async () => pattern.test(await getBannerLabel(app)),
+    FIXES_PER_CHECK
+  );
+}
+
+export function driveUntilText(app: AppDriver, text: string): Promise<void> {
+  return app.car.driveUntil(
+    () => app.screen.getByText(text, { exact: true }).isVisible(),
+    FIXES_PER_CHECK
+  );
 }

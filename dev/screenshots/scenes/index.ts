@@ -2,6 +2,8 @@
 import type { Scenes } from '../scene';
 import { linkScenes } from './links';
 import { mapScenes } from './map';
+import { navigationScenes } from './navigation';
+import { routePreviewScenes } from './routePreview';
 import { searchScenes } from './search';
 import { settingsScenes } from './settings';
 import { startupScenes } from './startup';
@@ -10,6 +12,8 @@ export const SCENES: Scenes = {
   ...startupScenes,
   ...mapScenes,
   ...searchScenes,
+  ...routePreviewScenes,
+  ...navigationScenes,
   ...linkScenes,
   ...settingsScenes,
 };

@@ -11,6 +11,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState, type ReactNode } from 'react';
+import { CloseButton } from '../components/common/CloseButton';
 import { PassThroughView } from '../components/common/PassThroughView';
 import { RoundButton } from '../components/common/RoundButton';
 import { EndpointCard } from '../components/route/EndpointCard';
@@ -160,7 +161,9 @@ export function RoutePreviewScreen({
             icon={MapPin}
             title={`${pinnedStop.place.name} is pinned`}
             detail={`${formatDistance(pinnedStop.distanceAlongM)} ahead · No signal, so the route is unchanged`}
-          />
+          >
+            <CloseButton label="Remove pin" onPress={() => setPin(null)} />
+          </RouteNote>
         )}
       </RouteSheet>
     );

@@ -42,7 +42,7 @@ export function Dialog({
           role="alertdialog"
           aria-label={title}
           style={[
-            tw`w-full max-w-96 shrink rounded-sheet bg-background`,
+            tw`w-full max-w-96 shrink rounded-sheet border border-border bg-background`,
             shadows.sheet,
           ]}
         >

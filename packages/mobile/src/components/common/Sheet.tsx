@@ -21,6 +21,8 @@ import { SheetGrabber } from './SheetGrabber';
 /** Space above an expanded sheet, which keeps the attribution visible. */
 const ATTRIBUTION_CLEARANCE = 32;
 const MIN_BOTTOM_PADDING = 12;
+/** On a narrower map the attribution runs below the buttons, not beside them. */
+const MIN_WIDE_MAP_WIDTH = 350;
 /** A text field in the header is on screen when it takes the focus. */
 const MIN_ENTRANCE_HEIGHT = 96;
 
@@ -54,7 +56,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const { tw, shadows } = useTheme();
-  const { height, safeArea, isLandscape, panel } = useScreenLayout();
+  const { width, height, safeArea, isLandscape, panel } = useScreenLayout();
   const { store } = useMap();
   const keyboardHeight = useKeyboardHeight();
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -100,6 +102,7 @@ export function Sheet({
     transform: [{ translateY: Animated.multiply(animatedHeight, -1) }],
   };
   const areControlsCovered = !isLandscape && detent === 'expanded';
+  const isMapNarrow = width - mapLeft - safeArea.right < MIN_WIDE_MAP_WIDTH;
   const isBodyHidden = detent === 'collapsed' && !isMoving;
 
   return (
@@ -118,10 +121,14 @@ export function Sheet({
       >
         <PassThroughView style={tw`flex-1 items-start gap-2`}>
           {!areControlsCovered && accessory}
-          <Attribution />
+          <PassThroughView style={isMapNarrow && tw`-mr-18`}>
+            <Attribution />
+          </PassThroughView>
         </PassThroughView>
         {!areControlsCovered && (
-          <PassThroughView style={tw`items-end gap-3 pb-2`}>
+          <PassThroughView
+            style={tw.style('items-end gap-3', isMapNarrow ? 'pb-7' : 'pb-2')}
+          >
             {controls}
           </PassThroughView>
         )}

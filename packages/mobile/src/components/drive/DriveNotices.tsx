@@ -37,7 +37,7 @@ export function DriveNotices({
       {isLocationDenied && (
         <Notice
           icon={LocateOff}
-          text="Location is off. Allow it in your phone’s settings for spoken turns."
+          text="Location is off. Allow it in Settings for spoken turns."
         >
           <Button
             label="Try again"
@@ -88,11 +88,13 @@ function Notice({
         shadows.floating,
       ]}
     >
-      {Icon ? (
-        <Icon size={18} color={colors.warning} />
-      ) : (
-        <ActivityIndicator color={colors.link} />
-      )}
+      <View>
+        {Icon ? (
+          <Icon size={18} color={colors.warning} />
+        ) : (
+          <ActivityIndicator color={colors.link} />
+        )}
+      </View>
       <AppText variant="label" maxFontSizeMultiplier={1.3} style={tw`shrink`}>
         {text}
       </AppText>

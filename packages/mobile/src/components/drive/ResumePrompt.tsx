@@ -1,18 +1,21 @@
 // Offers to resume an interrupted trip.
 import { formatDistance, formatDuration, PIN_COLOR } from '@throughline/shared';
 import Flag from 'lucide-react-native/icons/flag';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useMapState } from '../../context/MapContext';
+import { useMap, useMapState } from '../../context/MapContext';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useTrip, useTripState } from '../../context/TripContext';
 import { formatElapsedTime } from '../../helpers/elapsedTime';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import type { TripCheckpoint } from '../../services/trip/types';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { IconBadge } from '../common/IconBadge';
+
+const TRIP_ZOOM = 14;
 
 export function ResumePrompt(): ReactNode {
   const isMapReady = useMapState(state => state.pageStatus === 'ready');
@@ -29,12 +32,22 @@ function ResumeDialog({
 }): ReactNode {
   const { tw } = useTheme();
   const trip = useTrip();
+  const { bridge } = useMap();
+  const { isLandscape } = useScreenLayout();
   const { getCurrentTimeMs } = useServices();
   // Guidance can continue behind the dialog, and moves `updatedAtMs` forward.
   const [elapsedMs] = useState(
     () => getCurrentTimeMs() - checkpoint.updatedAtMs
   );
-  const { route, remainingDistanceM, remainingDurationS } = checkpoint;
+  const { route, stepIndex, remainingDistanceM, remainingDurationS } =
+    checkpoint;
+
+  // After a relaunch, the map behind the dialog shows where the drive stopped.
+  const point = route.steps[stepIndex]?.location;
+  useEffect(() => {
+    if (point && !bridge.isDriving())
+      bridge.send({ type: 'showPoint', point, zoom: TRIP_ZOOM });
+  }, [bridge, point]);
 
   return (
     <Dialog
@@ -57,17 +70,20 @@ function ResumeDialog({
           >{`${formatDistance(remainingDistanceM)} · ${formatDuration(remainingDurationS)} to go`}</AppText>
         </View>
       </View>
-      <Button
-        label="Resume drive"
-        onPress={() => trip.resumeDrive()}
-        style={tw`min-h-14`}
-      />
-      <Button
-        label="Discard"
-        variant="plainDanger"
-        onPress={() => trip.discardTrip()}
-        style={tw`min-h-14`}
-      />
+      <View style={tw.style('gap-2', isLandscape && 'flex-row-reverse pb-2')}>
+        {' '}
+        <Button
+          label="Resume drive"
+          onPress={() => trip.resumeDrive()}
+          style={tw`min-h-14 grow`}
+        />
+        <Button
+          label="Discard"
+          variant="plainDanger"
+          onPress={() => trip.discardTrip()}
+          style={tw`min-h-14 grow`}
+        />
+      </View>
     </Dialog>
   );
 }

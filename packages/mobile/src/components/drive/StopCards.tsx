@@ -1,5 +1,5 @@
 // The stop ahead or the pinned place, with its distance and its actions.
-import { formatDistance, type Category } from '@throughline/shared';
+import { formatDistance, PRIMARY_COLOR } from '@throughline/shared';
 import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -16,8 +16,11 @@ import type { StopChange } from '../../hooks/useStopChange';
 import { selectStopAhead } from '../../services/trip/driveState';
 import type { PinnedPlace } from '../../services/trip/types';
 import { AppText } from '../common/AppText';
+import { IconBadge } from '../common/IconBadge';
 import { Touchable } from '../common/Touchable';
 import { PlaceIcon } from '../place/PlaceIcon';
+
+const BADGE_SIZE = 32;
 
 export function StopCards({
   stopChange,
@@ -56,7 +59,17 @@ function RoutedStopCard({
     formatDistance(stopDistanceM - progress.drive.distanceAlongM)
   );
   return (
-    <PlaceCard title={label} detail={`Stop in ${distance}`}>
+    <PlaceCard
+      badge={
+        <IconBadge
+          icon={Plus}
+          backgroundColor={PRIMARY_COLOR}
+          size={BADGE_SIZE}
+        />
+      }
+      title={label}
+      detail={`Stop in ${distance}`}
+    >
       <CardButton label="Remove stop" icon={X} onPress={onRemove} />
     </PlaceCard>
   );
@@ -77,7 +90,9 @@ function PinnedPlaceCard({
   });
   return (
     <PlaceCard
-      category={pinnedPlace.place.category}
+      badge={
+        <PlaceIcon category={pinnedPlace.place.category} size={BADGE_SIZE} />
+      }
       title={pinnedPlace.place.name}
       detail={`Pinned · ${countdown}`}
     >
@@ -94,13 +109,13 @@ function PinnedPlaceCard({
 }
 
 interface PlaceCardProps extends PropsWithChildren {
-  category?: Category;
+  badge: ReactNode;
   title: string;
   detail: string;
 }
 
 function PlaceCard({
-  category,
+  badge,
   title,
   detail,
   children,
@@ -113,7 +128,7 @@ function PlaceCard({
         shadows.floating,
       ]}
     >
-      <PlaceIcon category={category} size={32} />
+      {badge}
       <View accessible style={tw`shrink py-1 pl-2.5`}>
         <AppText
           variant="headline"

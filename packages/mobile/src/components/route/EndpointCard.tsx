@@ -58,7 +58,7 @@ export function EndpointCard({
               <View style={tw`flex-1`}>
                 <EndpointLine
                   icon={CirclePlus}
-                  iconColor="warning"
+                  iconColor="link"
                   label={stopLabel}
                 />
               </View>

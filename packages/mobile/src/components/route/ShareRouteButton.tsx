@@ -55,7 +55,7 @@ export function ShareRouteButton({
       />
       {status === 'failed' && (
         <Dialog
-          title="Couldn’t create a route link"
+          title="Couldn’t create a link"
           message={`You can share the coordinates of ${route.end.label} instead.`}
           onDismiss={() => setStatus('idle')}
         >
