@@ -34,6 +34,9 @@ export const MATCH_QUALITY = {
 /** Any match within this distance ranks above a better match beyond it. */
 export const NEARBY_RADIUS_M = 80_000;
 
+/** With this many words, a nearby exact match makes looser matches needless. */
+const SPECIFIC_QUERY_WORDS = 3;
+
 export interface PlaceQuery extends SearchScope {
   /** At least one word, from `splitWords`. */
   words: string[];
@@ -131,9 +134,13 @@ export function preparePlaceMatcher(
       collectMatches(MATCH_QUALITY.exact, matchCategory(labelCategory));
     } else {
       collectMatches(MATCH_QUALITY.exact, matchExactly(words));
+      const isIdentified =
+        nearbyCount > 0 && words.length >= SPECIFIC_QUERY_WORDS;
       collectMatches(MATCH_QUALITY.namePrefix, matchNamePrefix(words));
-      collectMatches(MATCH_QUALITY.nameAndKind, matchNameAndKind(words));
-      collectMatches(MATCH_QUALITY.words, matchWords(words, vocabulary));
+      if (!isIdentified) {
+        collectMatches(MATCH_QUALITY.nameAndKind, matchNameAndKind(words));
+        collectMatches(MATCH_QUALITY.words, matchWords(words, vocabulary));
+      }
     }
     const { nameWithTypo, wordsWithTypo } = MATCH_QUALITY;
     if (nearbyCount === 0 && !labelCategory && worstQuality >= nameWithTypo) {
