@@ -69,6 +69,15 @@ export const navigationScenes: Scenes = {
     await capture('drive-arrived', WITH_LANDSCAPE);
   },
 
+  async driveRerouting({ region, launchApp, capture }) {
+    const app = await launchApp();
+    await startCachedDrive(app, region.nearbyDestination);
+    await app.car.missNextTurn();
+    await app.setSignal('hanging');
+    await driveUntilText(app, 'Rerouting…');
+    await capture('drive-rerouting', { hasMap: false });
+  },
+
   async driveInterruptions({ region, launchApp, capture }) {
     const app = await launchApp({ hasVoice: false });
     await startCachedDrive(app, region.nearbyDestination);

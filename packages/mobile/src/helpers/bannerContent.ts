@@ -53,11 +53,11 @@ export function getArrivalLabel(
   return stop && stepIndex < steps.length - 1 ? stop.label : end.label;
 }
 
-/** Uses no-break spaces, so that a list of names wraps between them. */
-function keepOnOneLine(name: string): string {
-  return name.length <= MAX_UNBROKEN_LENGTH
-    ? name.replace(/ /g, '\u00A0')
-    : name;
+/** Gives a short text no-break spaces, so that a line wraps around it. */
+export function keepOnOneLine(text: string): string {
+  return text.length <= MAX_UNBROKEN_LENGTH
+    ? text.replace(/ /g, '\u00A0')
+    : text;
 }
 
 function getExitLabel({

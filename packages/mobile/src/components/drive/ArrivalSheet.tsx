@@ -12,7 +12,7 @@ import { IconBadge } from '../common/IconBadge';
 import { Sheet } from '../common/Sheet';
 
 /** Long enough for the arrival to be spoken and read. */
-export const ARRIVAL_DURATION_MS = 10_000;
+const ARRIVAL_DURATION_MS = 10_000;
 
 const SIDE_LABELS: Record<string, string> = {
   left: 'On your left',
@@ -58,7 +58,7 @@ export function ArrivalSheet({
       <Button
         label="Done"
         onPress={() => trip.endTrip()}
-        style={tw`min-h-14 rounded-full px-6`}
+        style={tw`min-h-14 rounded-full px-5`}
       />
     </View>
   );

@@ -10,9 +10,11 @@ import { useMap, useMapState } from '../../context/MapContext';
 import { useTheme } from '../../context/ThemeContext';
 import { describeNoSignal } from '../../helpers/corridorText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { selectIsSearchingForGps } from '../../services/trip/driveState';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { MIN_SPACIOUS_SCREEN_HEIGHT } from './ManeuverBanner';
 
 export function DriveNotices({
   isChangingStop,
@@ -24,13 +26,17 @@ export function DriveNotices({
   const isOnline = useMapState(state => state.isOnline);
 
   const isLocating = useMapState(state => state.isLocating);
-  const { isLocationDenied, isSearchingForGps, isOffRoute } = useDriveState(
-    state => ({
+  const { isLocationDenied, isSearchingForGps, isOffRoute, hasPinnedPlace } =
+    useDriveState(state => ({
       isLocationDenied: state.isLocationDenied,
       isSearchingForGps: selectIsSearchingForGps(state),
       isOffRoute: state.progress.isOffRoute,
-    })
-  );
+      hasPinnedPlace: state.trip.pinnedPlace !== null,
+    }));
+
+  // A short screen has room for this notice or the pinned place, not both.
+  const hasRoom =
+    useScreenLayout().height >= MIN_SPACIOUS_SCREEN_HEIGHT || !hasPinnedPlace;
 
   return (
     <>
@@ -51,7 +57,7 @@ export function DriveNotices({
       {!isLocationDenied && isSearchingForGps && (
         <Notice icon={Satellite} text="Searching for GPS" />
       )}
-      {!isOnline && !isOffRoute && <NoSignalNotice />}
+      {!isOnline && !isOffRoute && hasRoom && <NoSignalNotice />}
       {isChangingStop && <Notice text="Updating your route…" />}
     </>
   );

@@ -16,7 +16,7 @@ import { RoadShield } from './RoadShield';
 /** Farther from the maneuver, the road can have other lanes. */
 const LANE_DISTANCE_M = 1200;
 /** A shorter screen has room for one row below the maneuver, and a smaller arrow. */
-const MIN_SPACIOUS_SCREEN_HEIGHT = 600;
+export const MIN_SPACIOUS_SCREEN_HEIGHT = 600;
 
 /** A compact banner leaves the rest of the screen to an open sheet. */
 export function ManeuverBanner({

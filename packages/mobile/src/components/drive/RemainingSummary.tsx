@@ -6,6 +6,7 @@ import {
 } from '@throughline/shared';
 import type { ReactNode } from 'react';
 import { useDriveState } from '../../context/DriveContext';
+import { keepOnOneLine } from '../../helpers/bannerContent';
 import { AppText } from '../common/AppText';
 
 const MIN_FONT_SCALE = 0.7;
@@ -40,7 +41,7 @@ export function RemainingDistance({
 }): ReactNode {
   const text = useDriveState(
     ({ progress, timestampMs }) =>
-      `${formatDistance(progress.remainingDistanceM)} · ${formatClockTime(timestampMs + progress.remainingDurationS * 1000)}`
+      `${formatDistance(progress.remainingDistanceM)} · ${keepOnOneLine(formatClockTime(timestampMs + progress.remainingDurationS * 1000))}`
   );
   return (
     <AppText
@@ -48,7 +49,7 @@ export function RemainingDistance({
       color="secondary"
       isTabular
       numberOfLines={2}
-      maxFontSizeMultiplier={1.15}
+      maxFontSizeMultiplier={isNarrow ? 1.05 : 1.15}
     >
       {text}
     </AppText>
