@@ -16,6 +16,7 @@ import {
 
 export const DROPPED_PIN_NAME = 'Dropped pin';
 export const STREET_ZOOM = 16;
+const PIN_ID_PREFIX = 'pin:';
 
 const ZOOM_BY_KIND: Record<string, number> = {
   State: 6,
@@ -36,7 +37,11 @@ export function createPin(
   { lat, lon }: Coordinates,
   label = DROPPED_PIN_NAME
 ): Place {
-  return { id: `pin:${lat},${lon}`, name: label, lat, lon };
+  return { id: `${PIN_ID_PREFIX}${lat},${lon}`, name: label, lat, lon };
+}
+
+export function isPin({ id }: Place): boolean {
+  return id.startsWith(PIN_ID_PREFIX);
 }
 
 export function toEndpoint({ lat, lon, name }: Place): Endpoint {

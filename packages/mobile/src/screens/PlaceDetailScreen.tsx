@@ -2,6 +2,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   computeDistanceM,
+  formatCoordinates,
   formatDistance,
   toLonLat,
 } from '@throughline/shared';
@@ -21,6 +22,7 @@ import { useTheme } from '../context/ThemeContext';
 import {
   framePlace,
   getCategoryLabel,
+  isPin,
   joinDetails,
   toEndpoint,
 } from '../helpers/places';
@@ -41,6 +43,8 @@ export function PlaceDetailScreen({
   const isFocused = useIsFocused();
   const shareCoordinates = useShareCoordinates();
   const [detent, setDetent] = useState<Detent>('half');
+  // A pin has only coordinates, which fit in the header.
+  const hasFacts = !isPin(place);
   const distance = useMapState(({ position }) =>
     position
       ? formatDistance(computeDistanceM(toLonLat(position), toLonLat(place)))
@@ -50,6 +54,7 @@ export function PlaceDetailScreen({
     getCategoryLabel(place),
     place.kind,
     place.cuisine,
+    hasFacts ? undefined : formatCoordinates(place),
     distance,
   ]);
 
@@ -69,7 +74,7 @@ export function PlaceDetailScreen({
   }, [bridge, isFocused, isFromSearch, place]);
 
   const header = (
-    <View style={tw`px-4 pb-3`}>
+    <View style={tw`px-4 pb-1`}>
       <View style={tw`-mt-1 flex-row items-start gap-2`}>
         <View style={tw`min-h-11 flex-1 justify-center pt-1`}>
           <AppText role="heading" variant="title" numberOfLines={2}>
@@ -88,35 +93,35 @@ export function PlaceDetailScreen({
         </View>
         <CloseButton onPress={navigation.goBack} />
       </View>
+      <View style={tw`mt-3 flex-row flex-wrap gap-2`}>
+        <Button
+          label="Directions"
+          icon={Navigation}
+          style={tw`grow`}
+          onPress={() =>
+            navigation.push('RoutePreview', { end: toEndpoint(place) })
+          }
+        />
+        <Button
+          label="Share coordinates"
+          variant="secondary"
+          icon={Share}
+          style={tw`grow`}
+          onPress={() => shareCoordinates(place)}
+        />
+      </View>
     </View>
   );
 
   return (
     <Sheet
       header={header}
-      detent={detent}
-      onDetentChange={setDetent}
+      detent={hasFacts ? detent : 'collapsed'}
+      onDetentChange={hasFacts ? setDetent : undefined}
       onClose={navigation.goBack}
       controls={<LocateButton />}
     >
       <SheetScrollView>
-        <View style={tw`mb-1 flex-row flex-wrap gap-2`}>
-          <Button
-            label="Directions"
-            icon={Navigation}
-            style={tw`grow`}
-            onPress={() =>
-              navigation.push('RoutePreview', { end: toEndpoint(place) })
-            }
-          />
-          <Button
-            label="Share coordinates"
-            variant="secondary"
-            icon={Share}
-            style={tw`grow`}
-            onPress={() => shareCoordinates(place)}
-          />
-        </View>
         <PlaceFacts place={place} />
       </SheetScrollView>
     </Sheet>

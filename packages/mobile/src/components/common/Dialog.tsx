@@ -34,7 +34,7 @@ export function Dialog({
     >
       <View
         style={[
-          tw`flex-1 items-center justify-center bg-black/45 px-6`,
+          tw`flex-1 items-center justify-center bg-black/50 px-6`,
           { paddingTop: safeArea.top + 8, paddingBottom: safeArea.bottom + 8 },
         ]}
       >
