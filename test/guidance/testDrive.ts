@@ -103,6 +103,10 @@ export function startTestDrive(
         sendInput({ type: 'timerTick' });
       }
     },
+    /** Sends no tick either, as when the app is in the background. */
+    advanceClock(durationS: number): void {
+      timestampMs += durationS * 1000;
+    },
     listSpokenLines: () =>
       listEvents('instructionAnnounced').map(({ text }) => text),
     listStepIndexes: () =>

@@ -5,6 +5,7 @@ import {
   type PositionFix,
 } from '@throughline/shared';
 import { detectArrival } from './arrival';
+import { hasFixTimedOut } from './deadReckoning';
 import { computeMotion, isMoving, type Motion } from './motion';
 import { settleReroute } from './rerouting';
 import type { GuidanceState } from './state';
@@ -48,14 +49,12 @@ export function applyFix(
   return hasRejoined ? { ...next, reroute: settleReroute(next) } : next;
 }
 
-function isUsableFix(
-  { motion, isSearchingForGps }: GuidanceState,
-  fix: PositionFix
-): boolean {
+function isUsableFix(state: GuidanceState, fix: PositionFix): boolean {
+  const { motion } = state;
   if (fix.accuracyM > MAX_ACCURACY_M) return false;
   if (!motion || fix.timestampMs > motion.timestampMs) return true;
   // If only older fixes arrive until the timeout, the receiver's clock moved back.
-  return isSearchingForGps && fix.timestampMs < motion.timestampMs;
+  return hasFixTimedOut(state) && fix.timestampMs < motion.timestampMs;
 }
 
 /**

@@ -173,6 +173,30 @@ describe('a stop', () => {
     );
   });
 
+  test('reports no arrival when the driver passes it offline', () => {
+    const drive = startTestDrive(route, { isOnline: false });
+    drive.driveAlong([
+      [0, 0],
+      [1000, 0],
+    ]);
+    expect(drive.listEvents('stopReached')).toEqual([]);
+  });
+
+  test('is not rerouted to after it was passed in the background', () => {
+    const drive = startTestDrive(route);
+    drive.driveAlong([
+      [0, 0],
+      [300, 0],
+    ]);
+    drive.advanceClock(600);
+    drive.driveAlong([
+      [900, 0],
+      [1200, 0],
+    ]);
+    expect(drive.listEvents('rerouteRequested')).toEqual([]);
+    expect(drive.getProgress().isStopAhead).toBe(false);
+  });
+
   test.each([
     [1, true],
     [3, false],

@@ -26,12 +26,12 @@ export function listChangeEvents(
 
   const { arriveStepIndex } = getLeg(before.routeIndex, before.isStopAhead);
   const hasPassedStop = before.isStopAhead && !after.isStopAhead;
-  if (hasPassedStop) events.push({ type: 'stopReached' });
+  // A stop that was passed without being reached gets no event and no line.
+  const isAtStop = hasPassedStop && after.announcement.opening === 'departure';
+  if (isAtStop) events.push({ type: 'stopReached' });
   for (const stepIndex of listEnteredSteps(before, after))
     events.push({ type: 'stepAdvanced', stepIndex });
 
-  // A stop that was passed without being reached gets no line.
-  const isAtStop = hasPassedStop && after.announcement.opening === 'departure';
   if (isAtStop || after.hasArrived) {
     const text = after.hasArrived
       ? composeArrival(

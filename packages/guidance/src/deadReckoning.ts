@@ -13,12 +13,21 @@ const MAX_ESTIMATE_MS = 180_000;
 /** An estimate stops this far short of the leg's end; only a fix arrives. */
 const ARRIVAL_MARGIN_M = 50;
 
+/** Reads the clock, since an app in the background sends no ticks. */
+export function hasFixTimedOut({
+  motion,
+  timestampMs,
+  lastFixAtMs,
+}: GuidanceState): boolean {
+  const isStationary = motion !== null && !isMoving(motion);
+  const timeoutMs = isStationary ? STATIONARY_FIX_TIMEOUT_MS : FIX_TIMEOUT_MS;
+  return timestampMs - lastFixAtMs >= timeoutMs;
+}
+
 export function advanceWithoutFix(state: GuidanceState): GuidanceState {
   const { motion, routeIndex, confirmedAlongM } = state;
   const elapsedMs = state.timestampMs - state.lastFixAtMs;
-  const isStationary = motion !== null && !isMoving(motion);
-  const isSearchingForGps =
-    elapsedMs >= (isStationary ? STATIONARY_FIX_TIMEOUT_MS : FIX_TIMEOUT_MS);
+  const isSearchingForGps = hasFixTimedOut(state);
   const nextState =
     isSearchingForGps === state.isSearchingForGps
       ? state
@@ -26,7 +35,7 @@ export function advanceWithoutFix(state: GuidanceState): GuidanceState {
 
   const isOnRoad =
     state.anchor !== null && !state.isOffRoute && !state.isOnAccessPath;
-  if (!motion || isStationary || !isOnRoad || elapsedMs < MIN_ESTIMATE_MS)
+  if (!motion || !isMoving(motion) || !isOnRoad || elapsedMs < MIN_ESTIMATE_MS)
     return nextState;
 
   const legLimitM =

@@ -388,3 +388,20 @@ describe('resuming', () => {
     expect(drive.getProgress().stepIndex).toBe(1);
   });
 });
+
+test('no request starts from a position from before the background', () => {
+  const route = buildRouteThrough([
+    [0, 0],
+    [300, 0],
+    [300, 1000],
+  ]);
+  const drive = startTestDrive(route, { isOnline: false });
+  drive.driveAlong([
+    [0, 0],
+    [500, 0],
+  ]);
+  drive.advanceClock(600);
+  drive.sendInput({ type: 'connectivityChanged', isOnline: true });
+  expect(drive.getProgress().isOffRoute).toBe(true);
+  expect(drive.listEvents('rerouteRequested')).toEqual([]);
+});

@@ -1,5 +1,6 @@
 // Decides when to ask for a new route: one request at a time, with backoff.
 import { toLonLat } from '@throughline/shared';
+import { hasFixTimedOut } from './deadReckoning';
 import { getTrustedPoint } from './motion';
 import type { GuidanceState, GuidanceUpdate, RerouteState } from './state';
 
@@ -17,7 +18,7 @@ export function requestRerouteIfDue(state: GuidanceState): GuidanceUpdate {
   const isDue =
     state.isOffRoute &&
     state.isOnline &&
-    !state.isSearchingForGps &&
+    !hasFixTimedOut(state) &&
     !reroute.isPending &&
     timestampMs >= reroute.earliestRequestMs;
   if (!isDue || !motion) return { state, events: [] };

@@ -2,6 +2,7 @@
 // has rejoined it somewhere else.
 import { getPointAlong } from '@throughline/shared';
 import { computeAccessOffsetM } from './accessPaths';
+import { hasFixTimedOut } from './deadReckoning';
 import { matchAnywhere, matchNearAnchor, type Match } from './matching';
 import type { Motion } from './motion';
 import { getLeg } from './routeIndex';
@@ -131,7 +132,7 @@ function trackDeviation(state: GuidanceState, motion: Motion): GuidanceState {
 
 /** At the start or after a gap in the fixes, the driver can be anywhere. */
 function hasLostTrack(state: GuidanceState): boolean {
-  return state.motion === null || state.isSearchingForGps;
+  return state.motion === null || hasFixTimedOut(state);
 }
 
 function matchOtherPart(state: GuidanceState, motion: Motion): Match | null {
