@@ -46,6 +46,18 @@ test('a newer line replaces the waiting one', async () => {
   expect(calls).toEqual(['first', 'latest']);
 });
 
+test('the lines of one update do not replace each other', async () => {
+  const { announce, calls, queue, settleOldestLine } = createFixture();
+  announce('turn');
+  queue.handleEvents([
+    { type: 'instructionAnnounced', text: 'arrival', isUrgent: false },
+    { type: 'instructionAnnounced', text: 'departure', isUrgent: false },
+  ]);
+  await settleOldestLine();
+  await settleOldestLine();
+  expect(calls).toEqual(['turn', 'arrival', 'departure']);
+});
+
 test('a waiting line is dropped when its maneuver is passed', async () => {
   const { announce, calls, queue, settleOldestLine } = createFixture();
   announce('first');

@@ -17,7 +17,7 @@ export interface SpeechQueue {
   /** Takes the events of every update, since some make a waiting line obsolete. */
   handleEvents(events: readonly GuidanceEvent[]): void;
   setMuted(isMuted: boolean): void;
-  /** Stops the current line and drops the waiting one. */
+  /** Stops the current line and drops the waiting ones. */
   stop(): void;
 }
 
@@ -29,13 +29,14 @@ export function createSpeechQueue(
   let hasReportedFailure = false;
   /** Compared by identity, since a stopped line settles after the next starts. */
   let currentLine: { text: string } | null = null;
-  /** At most one line waits, because a newer line supersedes it. */
-  let waitingText: string | null = null;
+  /** The lines of one update, because those of a newer update supersede them. */
+  let waitingTexts: string[] = [];
 
-  async function speakLine(text: string): Promise<void> {
+  async function speakNextLine(): Promise<void> {
+    const text = waitingTexts.shift();
+    if (text === undefined) return;
     const line = { text };
     currentLine = line;
-    waitingText = null;
     try {
       await speaker.speak(text);
     } catch {
@@ -44,27 +45,30 @@ export function createSpeechQueue(
     }
     if (currentLine !== line) return;
     currentLine = null;
-    if (waitingText !== null) void speakLine(waitingText);
+    void speakNextLine();
   }
 
   function stop(): void {
     const wasSpeaking = currentLine !== null;
     currentLine = null;
-    waitingText = null;
+    waitingTexts = [];
     if (wasSpeaking) speaker.stop();
   }
 
-  function handleEvent(event: GuidanceEvent): void {
-    if (event.type === 'stepAdvanced' || event.type === 'offRouteDetected')
-      waitingText = null;
-    if (event.type !== 'instructionAnnounced' || isMuted) return;
-    if (event.isUrgent) stop();
-    if (currentLine) waitingText = event.text;
-    else void speakLine(event.text);
+  function handleEvents(events: readonly GuidanceEvent[]): void {
+    const hasLeftStep = events.some(
+      ({ type }) => type === 'stepAdvanced' || type === 'offRouteDetected'
+    );
+    if (hasLeftStep) waitingTexts = [];
+    const lines = events.filter(event => event.type === 'instructionAnnounced');
+    if (lines.length === 0 || isMuted) return;
+    if (lines.some(({ isUrgent }) => isUrgent)) stop();
+    waitingTexts = lines.map(({ text }) => text);
+    if (!currentLine) void speakNextLine();
   }
 
   return {
-    handleEvents: events => events.forEach(handleEvent),
+    handleEvents,
     setMuted(value) {
       isMuted = value;
       if (isMuted) stop();
