@@ -42,6 +42,9 @@ export function useStopChange(): StopChange {
     place,
     distanceAlongM,
   }: PinnedPlace): Promise<void> {
+    if (!store.getState().isOnline)
+      return session.setPinnedPlace({ place, distanceAlongM });
+
     const { route } = session.store.getState().trip;
     const code = await changeStop(place);
     if (code === 'cancelled') return;
@@ -54,7 +57,7 @@ export function useStopChange(): StopChange {
     });
     showToast(
       isConnectionError(code)
-        ? 'No signal — route unchanged'
+        ? 'No signal — pinned on the map instead'
         : 'Couldn’t route there — pinned on the map instead'
     );
   }

@@ -26,6 +26,7 @@ import {
   openDirections,
   previewRoutes,
   sendFix,
+  startDrive,
 } from '../../../../test/support/scriptedDrive';
 
 const ROUTE = buildRouteFixture(
@@ -194,6 +195,16 @@ describe('corridor', () => {
       },
     });
     expect(screen.getByText('Caching route… 64%')).toBeOnTheScreen();
+  });
+
+  it('caches nothing while another trip is unfinished', async () => {
+    const { storedItems } = (
+      await startDrive(TOLL_ROUTE)
+    ).device.store.getState();
+    screen.unmount();
+    const { page } = await previewRoutes([ROUTE], { storedItems });
+    expect(screen.getByText('Caches when you start')).toBeOnTheScreen();
+    expect(page.getLatest('cacheCorridor')).toBeUndefined();
   });
 
   it('notes a stretch of more than 50 miles without gas', async () => {

@@ -43,7 +43,7 @@ export function DriveNotices({
       {isLocationDenied && (
         <Notice
           icon={LocateOff}
-          text="Location is off. Allow it in Settings for spoken turns."
+          text="Location is off. Allow it in your phone’s settings."
         >
           <Button
             label="Try again"

@@ -71,7 +71,6 @@ function ResumeDialog({
         </View>
       </View>
       <View style={tw.style('gap-2', isLandscape && 'flex-row-reverse pb-2')}>
-        {' '}
         <Button
           label="Resume drive"
           onPress={() => trip.resumeDrive()}

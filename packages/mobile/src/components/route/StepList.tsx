@@ -28,6 +28,11 @@ export function StepList({
   );
 }
 
+/** A non-breaking hyphen stops "I-10" from wrapping after "I-". */
+function keepRouteNumbersWhole(instruction: string): string {
+  return instruction.replace(/([A-Z])-(\d)/g, '$1\u2011$2');
+}
+
 const StepRow = memo(function StepRow({
   route,
   stepIndex,
@@ -55,7 +60,7 @@ const StepRow = memo(function StepRow({
         color={isArrival ? colors.pin : colors.text}
       />
       <View style={tw`flex-1`}>
-        <AppText>{step.instruction}</AppText>
+        <AppText>{keepRouteNumbersWhole(step.instruction)}</AppText>
         {isArrival && (
           <AppText variant="footnote" color="secondary">
             {getArrivalLabel(route, stepIndex)}
