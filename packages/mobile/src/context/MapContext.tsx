@@ -2,13 +2,18 @@
 import {
   createContext,
   createRef,
+  useEffect,
   useState,
   type PropsWithChildren,
   type ReactNode,
   type RefObject,
 } from 'react';
 import { useStore } from 'zustand';
-import { createLocator, type RequestPosition } from '../services/locator';
+import {
+  createLocator,
+  discardStalePositions,
+  type RequestPosition,
+} from '../services/locator';
 import { MapBridge } from '../services/mapBridge';
 import {
   createMapStore,
@@ -17,6 +22,7 @@ import {
 } from '../services/mapStore';
 import { createPageLoader, type PageLoader } from '../services/pageLoader';
 import type { MapWebViewHandle } from '../services/platform';
+import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface MapConnection {
@@ -43,7 +49,14 @@ function createMapConnection(): MapConnection {
 }
 
 export function MapProvider({ children }: PropsWithChildren): ReactNode {
+  const services = useServices();
   const [connection] = useState(createMapConnection);
+  const { bridge, store } = connection;
+
+  useEffect(
+    () => discardStalePositions(services, bridge, store),
+    [services, bridge, store]
+  );
   return <MapContext value={connection}>{children}</MapContext>;
 }
 

@@ -1,14 +1,16 @@
-// Starts the page's position watch. The first start can prompt for permission.
+// Starts the page's position watch, which can prompt for permission, and
+// discards a position that has become stale.
 import type { PositionFix } from '@throughline/shared';
 import type { MapBridge } from './mapBridge';
 import type { MapStore } from './mapStore';
-import type { Unsubscribe } from './platform';
+import type { PlatformServices, Unsubscribe } from './platform';
 
 /** Resolves with null when the position is denied or unavailable. */
 export type RequestPosition = () => Promise<PositionFix | null>;
 
 /** Long enough to read a permission prompt and acquire a cold GPS fix. */
 const FIRST_FIX_TIMEOUT_MS = 30_000;
+const MAX_POSITION_AGE_MS = 60_000;
 
 export function createLocator(
   bridge: MapBridge,
@@ -49,4 +51,27 @@ export function createLocator(
     pendingFix ??= waitForFix();
     return pendingFix;
   };
+}
+
+/**
+ * A hidden page reports no fixes, so after time in the background the last one
+ * can be miles away. The watch is still running, and reports the next one.
+ */
+export function discardStalePositions(
+  services: Pick<PlatformServices, 'subscribeToAppState' | 'getCurrentTimeMs'>,
+  bridge: MapBridge,
+  store: MapStore
+): Unsubscribe {
+  let lastFixAtMs = -Infinity;
+  const subscriptions = [
+    bridge.subscribe('positionChanged', () => {
+      lastFixAtMs = services.getCurrentTimeMs();
+    }),
+    services.subscribeToAppState(appState => {
+      const ageMs = services.getCurrentTimeMs() - lastFixAtMs;
+      if (appState === 'active' && ageMs > MAX_POSITION_AGE_MS)
+        store.setState({ position: null });
+    }),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }
