@@ -12,6 +12,7 @@ import {
   renderApp,
   renderLoadingApp,
 } from '../../../../test/support/renderApp';
+import { interruptApp } from '../../../../test/support/scriptedDrive';
 import type { RequestHandlers } from '../../../../test/support/scriptedPage';
 
 jest.useFakeTimers();
@@ -135,6 +136,13 @@ describe('during a drive', () => {
     await openLinkWhileDriving('geo:32.2,-110.9');
     await pressButton('Keep driving');
     expect(screen.getByRole('button', { name: /^End/ })).toBeOnTheScreen();
+  });
+
+  it('asks only once when the link brings the app back from the background', async () => {
+    await interruptApp(await openLinkWhileDriving('geo:32.2,-110.9'), 60_000);
+    expect(screen.queryByText('Resume your drive?')).toBeNull();
+    await pressButton('Keep driving');
+    expect(screen.queryByText('Resume your drive?')).toBeNull();
   });
 
   it('ends the drive and opens the link when the user accepts', async () => {

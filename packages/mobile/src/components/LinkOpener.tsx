@@ -60,6 +60,11 @@ export function LinkOpener({
     onDone();
   }
 
+  function keepDriving(): void {
+    trip.resumeDrive();
+    onDone();
+  }
+
   const openUnlessDriving = useEffectEvent(() => {
     switch (resolvedLink.type) {
       case 'loading':
@@ -94,9 +99,9 @@ export function LinkOpener({
     <Dialog
       title="Open this link?"
       message={`This ends your drive to ${destinationLabel}.`}
-      onDismiss={onDone}
+      onDismiss={keepDriving}
     >
-      <Button label="Keep driving" onPress={onDone} />
+      <Button label="Keep driving" onPress={keepDriving} />
       <Button
         label="End drive and open"
         variant="plainDanger"

@@ -15,11 +15,13 @@ import { useTripState } from '../context/TripContext';
 
 interface TripScreensProps extends PropsWithChildren {
   navigation: NavigationHelpers<ParamListBase>;
+  isResumePromptHidden: boolean;
 }
 
 /** The layout of the overlay navigator; its screens are the children. */
 export function TripScreens({
   navigation,
+  isResumePromptHidden,
   children,
 }: TripScreensProps): ReactNode {
   const session = useTripState(state => state.session);
@@ -41,7 +43,7 @@ export function TripScreens({
   return (
     <>
       {children}
-      <ResumePrompt />
+      {!isResumePromptHidden && <ResumePrompt />}
     </>
   );
 }

@@ -25,9 +25,14 @@ export function HomeScreen({
   navigation,
 }: NativeStackScreenProps<RootParamList, 'Home'>): ReactNode {
   const link = route.params?.link;
-  const { isLoaded, isResumePromptOpen } = useTripSummary();
+  const { isLoaded, isDriving, isResumePromptOpen } = useTripSummary();
   const { tw } = useTheme();
   const isMapReady = useMapState(state => state.pageStatus === 'ready');
+  // A link's question replaces the resume prompt of a drive that is running,
+  // and waits for that of a stored trip.
+  const canOpenLink =
+    isMapReady && isLoaded && (isDriving || !isResumePromptOpen);
+  const isOpeningLink = link !== undefined && canOpenLink;
 
   return (
     <View style={tw`flex-1`}>
@@ -35,7 +40,12 @@ export function HomeScreen({
         <MapView />
         <Overlay.Navigator
           layout={({ navigation: overlayNavigation, children }) => (
-            <TripScreens navigation={overlayNavigation}>{children}</TripScreens>
+            <TripScreens
+              navigation={overlayNavigation}
+              isResumePromptHidden={isOpeningLink}
+            >
+              {children}
+            </TripScreens>
           )}
         >
           <Overlay.Screen name="Map" component={MapScreen} />
@@ -49,7 +59,7 @@ export function HomeScreen({
         </Overlay.Navigator>
         <Toast />
       </View>
-      {link && isMapReady && isLoaded && !isResumePromptOpen && (
+      {isOpeningLink && (
         <LinkOpener
           link={link}
           onResetScreens={routes => navigation.setParams({ state: { routes } })}
