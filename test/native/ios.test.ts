@@ -11,6 +11,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { APP_LINK_SCHEME } from '@throughline/shared';
 import plist from 'plist';
+import { resolveConfig } from 'vite';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import xcode from 'xcode';
 import { APP_DIRECTORY, listFontFiles, readProjectFile } from './projectFiles';
@@ -107,6 +108,18 @@ describe('Xcode project', () => {
       'SceneDelegate.swift',
     ]);
   });
+
+  test.each(['Debug', 'Release'])(
+    'a %s build needs the oldest iOS that the map page is compiled for',
+    async configuration => {
+      const { build } = await resolveConfig({ configFile: false }, 'build');
+      const version = project.getBuildProperty(
+        'IPHONEOS_DEPLOYMENT_TARGET',
+        configuration
+      );
+      expect(build.target).toContain(`ios${version}`);
+    }
+  );
 
   test('preprocesses Info.plist without DEBUG in a release', () => {
     expect(project.getBuildProperty('INFOPLIST_PREPROCESS', 'Release')).toBe(
