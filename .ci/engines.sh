@@ -53,10 +53,13 @@ start_nominatim() {
   mkdir -p "$project_directory"
   "$PYTHON_PREFIX/bin/nominatim" import --project-dir "$project_directory" \
     --osm-file "$1" --no-updates --offline --quiet
-  (cd "$project_directory" && exec "$PYTHON_PREFIX/bin/uvicorn" \
+  # Nominatim logs a failed query with its values unless every logger is off.
+  # PGAPPNAME lets the privacy test find its database connections.
+  local log_configuration="$PWD/deploy/engines/nominatim-logging.json"
+  (cd "$project_directory" && PGAPPNAME=nominatim exec "$PYTHON_PREFIX/bin/uvicorn" \
     --factory nominatim_api.server.falcon.server:run_wsgi \
     --host 127.0.0.1 --port "$NOMINATIM_PORT" \
-    --no-access-log --log-level critical) \
+    --no-access-log --log-config "$log_configuration") \
     >"$ENGINE_DIRECTORY/logs/nominatim.log" 2>&1 &
 }
 

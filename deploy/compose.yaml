@@ -80,7 +80,7 @@ services:
     command: >-
       uvicorn --factory nominatim_api.server.falcon.server:run_wsgi
       --host 0.0.0.0 --port 8088 --workers ${NOMINATIM_WORKERS:-4}
-      --no-access-log --log-level critical
+      --no-access-log --log-config /etc/nominatim-logging.json
     healthcheck:
       test: curl --silent --fail --output /dev/null http://127.0.0.1:8088/status
       interval: 10s

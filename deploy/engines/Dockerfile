@@ -6,6 +6,7 @@ RUN apt-get update \
   && rm -rf /var/lib/apt/lists/*
 COPY .ci/requirements.txt /tmp/
 RUN pip install --no-cache-dir --requirement /tmp/requirements.txt
+COPY deploy/engines/nominatim-logging.json /etc/
 COPY deploy/osrm/throughline.lua /profiles/
 ENV PATH="/usr/local/lib/python3.12/site-packages/osrm/bin:$PATH" \
   LUA_PATH="/usr/local/lib/python3.12/site-packages/osrm/share/profiles/?.lua"

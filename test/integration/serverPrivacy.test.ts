@@ -31,10 +31,12 @@ const LINK_MARKERS = [
   ...['32.2432', '110.9432', '32.2087', '110.9387'],
   ...['xylophone', 'zeppelin'],
 ];
+const SEARCH_PATH = `/search?q=${QUERY}&center=${START}`;
+const REVERSE_PATH = `/reverse?point=${START}`;
 const ENGINE_PATHS = [
   `/route?start=${START}&end=${END}&heading=90&avoid=toll`,
-  `/search?q=${QUERY}&center=${START}`,
-  `/reverse?point=${START}`,
+  SEARCH_PATH,
+  REVERSE_PATH,
 ];
 
 beforeAll(buildServerBundle);
@@ -49,6 +51,13 @@ function readFiles(directory: string, namePattern: RegExp) {
   return readdirSync(directory)
     .filter(name => namePattern.test(name))
     .map(name => readFileSync(path.join(directory, name), 'latin1'));
+}
+
+function readEngineLogs() {
+  return readFiles(
+    readVariable('ENGINE_LOG_DIRECTORY'),
+    /^(osrm|nominatim|postgres)\.log$/
+  );
 }
 
 async function getStatuses(serverUrl: string, paths: string[]) {
@@ -108,7 +117,7 @@ async function runScenario(variables: Record<string, string>) {
       fault === 'hang' ? 504 : 502
     );
   }
-  // The engines crash with requests in progress.
+  // To the server, this is the same as engines that crash during a request.
   const interruptedStatuses = getStatuses(server.url, ENGINE_PATHS);
   await expect.poll(proxies[0].getOpenRequestCount).toBe(1);
   await Promise.all(proxies.map(proxy => proxy.stop()));
@@ -123,10 +132,7 @@ test('no log holds a location, a link id or a client address', async () => {
     DATABASE_URL: await createTestDatabase(),
   });
   const serverLog = server.readLog();
-  const engineLogs = readFiles(
-    readVariable('ENGINE_LOG_DIRECTORY'),
-    /^(osrm|nominatim|postgres)\.log$/
-  );
+  const engineLogs = readEngineLogs();
   const markers = [...REQUEST_MARKERS, ...LINK_MARKERS, linkId];
 
   expect(serverLog).toContain('"route":"/route"');
@@ -134,6 +140,23 @@ test('no log holds a location, a link id or a client address', async () => {
   expect(findMarkers(serverLog, [...markers, '127.0.0.1'])).toEqual([]);
   expect(findMarkers(engineLogs.join(), markers)).toEqual([]);
 });
+
+test.each([SEARCH_PATH, REVERSE_PATH])(
+  'no log holds the values of %s when Nominatim loses its database',
+  async requestPath => {
+    const { url } = await startTestServer();
+    expect(await getStatuses(url, [requestPath])).toEqual([200]);
+    await queryPostgres(
+      readVariable('DATABASE_URL'),
+      `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+       WHERE application_name = 'nominatim'`
+    );
+
+    // Its pool can reach a terminated connection on a later request.
+    await expect.poll(() => getStatuses(url, [requestPath])).toEqual([502]);
+    expect(findMarkers(readEngineLogs().join(), REQUEST_MARKERS)).toEqual([]);
+  }
+);
 
 test('SQLite holds nothing but the live link', async () => {
   const { server } = await runScenario({});
