@@ -1,4 +1,5 @@
 // Builds the Fastify app from its services. server.ts starts it.
+import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import { REQUEST_TIMEOUT_MS } from '@throughline/shared';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -34,8 +35,10 @@ import { tileRoutes } from './routes/tiles';
 import { createLogger, type Logger } from './services/logger';
 import type { Services } from './services/openServices';
 
-/** A body up to this size, such as a city route, is compressed without a stream. */
-const MAX_SYNC_COMPRESSION_BYTES = 64 * 1024;
+/** A stream costs more than it saves, even for a route across the country. */
+const MAX_SYNC_COMPRESSION_BYTES = 1024 * 1024;
+/** The default levels take three times as long for a tenth fewer bytes. */
+const COMPRESSION_LEVEL = 1;
 
 export interface AppOptions extends Services {
   /** The built map page. */
@@ -95,8 +98,10 @@ export async function buildApp({
     await api.register(compress, {
       encodings: ['br', 'gzip'],
       syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
-      // The default level takes twice as long for a sixth fewer bytes.
-      zlibOptions: { level: 3 },
+      zlibOptions: { level: COMPRESSION_LEVEL },
+      brotliOptions: {
+        params: { [constants.BROTLI_PARAM_QUALITY]: COMPRESSION_LEVEL },
+      },
       globalDecompression: false,
     });
     await api.register(healthRoutes, { attribution: tileStore.attribution });

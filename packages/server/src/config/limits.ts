@@ -1,8 +1,8 @@
 // Limits on the size, duration and rate of requests.
 
-/** Two labels of 120 characters take 1,440 bytes when fully escaped. */
+/** Two labels of 120 characters take 2,880 bytes when fully escaped. */
 export const MAX_BODY_BYTES = 4096;
-/** A query of 120 characters takes 1,080 when fully percent-encoded. */
+/** A query of 120 characters takes 1,440 when fully percent-encoded. */
 export const MAX_API_URL_LENGTH = 2048;
 
 /** Requests a minute from one IP address. Each group has its own counter. */
