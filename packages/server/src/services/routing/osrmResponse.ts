@@ -48,10 +48,13 @@ const waypointSchema = z.object({
 });
 export type OsrmWaypoint = z.infer<typeof waypointSchema>;
 
-const responseSchema = z.object({
-  routes: z.array(routeSchema).min(1),
-  waypoints: z.array(waypointSchema).min(2).max(3),
-});
+const responseSchema = z.compile(
+  z.object({
+    routes: z.array(routeSchema).min(1),
+    waypoints: z.array(waypointSchema).min(2).max(3),
+  }),
+  { strict: true }
+);
 
 export function parseOsrmResponse(
   body: unknown

@@ -111,13 +111,14 @@ export function composeWording(
 
 function composeInstruction(context: StepContext, style: TextStyle): string {
   const { step, signage } = context;
-  if (step.maneuver.type === 'arrive') return composeArrival(context);
+  const { type, exit } = step.maneuver;
+  if (type === 'arrive') return composeArrival(context);
 
   const tokens: Record<string, string> = {
     way_name: formatRoadWithNewRef(context, style),
     destination: formatGuideSign(signage, style),
     exit: style.formatExits(signage.exitNumbers),
-    exit_number: style.formatOrdinal(step.maneuver.exit ?? 1),
+    exit_number: exit ? style.formatOrdinal(exit) : '',
   };
   const maneuver = selectTemplate(step);
   const instruction = compiler
