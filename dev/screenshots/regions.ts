@@ -10,6 +10,8 @@ export interface ScreenshotRegion {
   nearbyDestination: string;
   /** The name of a business that is reached by the freeway. */
   distantDestination: string;
+  /** The name of a business that is too long for one line. */
+  longPlaceName: string;
 }
 
 export const SAMPLE_REGION: ScreenshotRegion = {
@@ -17,6 +19,7 @@ export const SAMPLE_REGION: ScreenshotRegion = {
   start: LANDMARKS.start,
   nearbyDestination: LANDMARKS.nearbyDestination.name,
   distantDestination: LANDMARKS.secondTown.name,
+  longPlaceName: LANDMARKS.acrossFerry.name,
 };
 
 export const TUCSON: ScreenshotRegion = {
@@ -24,4 +27,6 @@ export const TUCSON: ScreenshotRegion = {
   start: { lat: 32.2226, lon: -110.9702 },
   nearbyDestination: 'Cafe Desta',
   distantDestination: 'Tucson Premium Outlets',
+  longPlaceName:
+    'Best Western Plus Tucson International Airport Hotel & Suites',
 };

@@ -66,5 +66,10 @@ export const searchScenes: Scenes = {
 
     await getButton(app, 'Show more').click();
     await capture('place-detail-expanded');
+
+    await getButton(app, 'Close').click();
+    await chooseResult(app, region.longPlaceName);
+    await getButton(app, 'Directions').waitFor();
+    await capture('place-long-name');
   },
 };

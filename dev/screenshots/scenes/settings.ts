@@ -1,5 +1,9 @@
 // Settings and the pages that it opens.
-import { getButton } from '../../../test/support/driveFlows';
+import {
+  getButton,
+  previewRoute,
+  waitUntilCached,
+} from '../../../test/support/driveFlows';
 import type { Scenes } from '../scene';
 
 export const settingsScenes: Scenes = {
@@ -17,5 +21,18 @@ export const settingsScenes: Scenes = {
     await app.pressBack();
     await getButton(app, 'Attribution and licenses').click();
     await capture('settings-licenses', { hasMap: false });
+  },
+
+  async settingsSavedMap({ region, launchApp, capture }) {
+    const app = await launchApp();
+    await previewRoute(app, region.nearbyDestination);
+    await waitUntilCached(app);
+    await getButton(app, 'Back').click();
+    await getButton(app, 'Close').click();
+    await getButton(app, 'Cancel').click();
+    await getButton(app, 'Settings').click();
+    await getButton(app, 'Clear saved map').click();
+    await getButton(app, 'Clear').waitFor();
+    await capture('settings-clear-saved-map', { hasMap: false });
   },
 };

@@ -10,6 +10,7 @@ export * from './geometry';
 export * from './links';
 export * from './measuredLine';
 export * from './place';
+export * from './placeIcons';
 export * from './positionFix';
 export * from './route';
 export * from './tileSchema';

@@ -1,4 +1,4 @@
-// An image id names a drawing function and its arguments: "marker|gas". The
+// An image id names a drawing function and its arguments: "dot|gas". The
 // style refers to images by id, and each is drawn when it is first needed.
 import type { ExpressionSpecification } from 'maplibre-gl';
 

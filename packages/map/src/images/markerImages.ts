@@ -2,22 +2,11 @@
 import {
   CATEGORY_COLORS,
   categorySchema,
+  getPlaceIconName,
   PIN_COLOR,
   PRIMARY_COLOR,
-  type Category,
 } from '@throughline/shared';
-import {
-  CircleSmall,
-  Flag,
-  Fuel,
-  Plus,
-  ShoppingBag,
-  ShoppingBasket,
-  Ticket,
-  Utensils,
-  Wrench,
-  type IconNode,
-} from 'lucide';
+import { CircleSmall, Flag, Plus, type IconNode } from 'lucide';
 import {
   createCircle,
   createContext,
@@ -26,24 +15,22 @@ import {
   WHITE,
   type MapImage,
 } from './canvas';
-
-const CATEGORY_ICONS: Record<Category, IconNode> = {
-  restaurant: Utensils,
-  gas: Fuel,
-  grocery: ShoppingBasket,
-  retail: ShoppingBag,
-  service: Wrench,
-  entertainment: Ticket,
-};
+import { PLACE_ICONS } from './placeIcons';
 
 const PIN_PATH =
   'M24 54C20 48.5 6 36.5 6 23.5a18 18 0 0 1 36 0C42 36.5 28 48.5 24 54Z';
 
 /** `variant` is a category, a role on a route, or empty for an address. */
-function getAppearance(variant: string): { color: string; icon: IconNode } {
+function getAppearance(
+  variant: string,
+  kind?: string
+): { color: string; icon: IconNode } {
   const category = categorySchema.safeParse(variant).data;
   if (category) {
-    return { color: CATEGORY_COLORS[category], icon: CATEGORY_ICONS[category] };
+    return {
+      color: CATEGORY_COLORS[category],
+      icon: PLACE_ICONS[getPlaceIconName(category, kind)],
+    };
   }
   if (variant === 'stop') return { color: PRIMARY_COLOR, icon: Plus };
   if (variant === 'destination') return { color: PIN_COLOR, icon: Flag };
@@ -68,8 +55,11 @@ function drawDisc(
   return { context };
 }
 
-export async function drawMarker(variant: string): Promise<MapImage> {
-  const { color, icon } = getAppearance(variant);
+export async function drawMarker(
+  variant: string,
+  kind: string
+): Promise<MapImage> {
+  const { color, icon } = getAppearance(variant, kind);
   const image = drawDisc(color, 12.25, 1.75);
   await drawIcon(image.context, icon, [16, 16], 14);
   return image;
@@ -79,8 +69,11 @@ export function drawResultDot(variant: string): MapImage {
   return drawDisc(getAppearance(variant).color, 4.5, 1.5);
 }
 
-export async function drawPin(variant: string): Promise<MapImage> {
-  const { color, icon } = getAppearance(variant);
+export async function drawPin(
+  variant: string,
+  kind?: string
+): Promise<MapImage> {
+  const { color, icon } = getAppearance(variant, kind);
   const context = createContext(48, 61);
   drawShape(context, new Path2D(PIN_PATH), {
     fill: color,

@@ -13,10 +13,10 @@ import {
 import { buildImageExpression } from '../images/imageIds';
 import { IS_DRIVING, selectTileLayer, TILE_SOURCE_ID } from './expressions';
 import {
-  ACCURACY_LAYER,
   BUSINESS_LAYER,
   MARKER_SOURCE_IDS,
   PIN_LAYER,
+  POSITION_HALO_LAYERS,
   POSITION_LAYER,
   RESULT_LAYERS,
 } from './markerLayers';
@@ -32,7 +32,11 @@ import {
   LANDMARK_LABEL_LAYERS,
   SETTLEMENT_LABEL_LAYERS,
 } from './placeLabelLayers';
-import { ROAD_NAME_LAYERS, SHIELD_LAYERS } from './roadLabelLayers';
+import {
+  ARTERIAL_NAME_LAYERS,
+  ROAD_NAME_LAYERS,
+  SHIELD_LAYERS,
+} from './roadLabelLayers';
 import { ROAD_LAYERS } from './roadLayers';
 import {
   MANEUVER_LAYERS,
@@ -101,13 +105,14 @@ const LAYERS: LayerSpecification[] = [
   ...TERRAIN_LAYERS,
   ...ROAD_LAYERS,
   ...NOT_CACHED_LAYERS,
-  ACCURACY_LAYER,
+  ...POSITION_HALO_LAYERS,
   ...ROUTE_LINE_LAYERS,
   ...LANDMARK_LABEL_LAYERS,
   ...DISTRICT_LABEL_LAYERS,
   ...ROAD_NAME_LAYERS,
-  ROUTE_CLEARANCE_LAYER,
   BUSINESS_LAYER,
+  ...ARTERIAL_NAME_LAYERS,
+  ROUTE_CLEARANCE_LAYER,
   ...SHIELD_LAYERS,
   OVERVIEW_CITY_LAYER,
   ...SETTLEMENT_LABEL_LAYERS,

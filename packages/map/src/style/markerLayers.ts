@@ -18,7 +18,7 @@ import {
   selectTileLayer,
   SEMIBOLD_FONT,
 } from './expressions';
-import { getCategoryLabelColor } from './palette';
+import { getCategoryLabelColor, getColor } from './palette';
 
 export const MARKER_SOURCE_IDS = ['results', 'pin', 'position'] as const;
 
@@ -33,8 +33,24 @@ export const PLACE_LAYER_IDS = [
 
 const CATEGORY_FILTER: ExpressionSpecification = ['global-state', 'category'];
 
+const MARKER_IMAGE = buildImageExpression(
+  'marker',
+  ['get', 'category'],
+  ['get', 'kind']
+);
+
+const MAX_LABEL_LENGTH = 42;
+
+/** A longer name would cover the streets around its marker. */
+const PLACE_NAME: ExpressionSpecification = [
+  'case',
+  ['>', ['length', ['get', 'name']], MAX_LABEL_LENGTH],
+  ['concat', ['slice', ['get', 'name'], 0, MAX_LABEL_LENGTH - 1], '…'],
+  ['get', 'name'],
+];
+
 const LABEL_LAYOUT: SymbolLayerSpecification['layout'] = {
-  'text-field': ['get', 'name'],
+  'text-field': PLACE_NAME,
   'text-font': SEMIBOLD_FONT,
   'text-size': 11.5,
   'text-max-width': 8,
@@ -65,8 +81,11 @@ export const BUSINESS_LAYER: LayerSpecification = {
   layout: {
     ...LABEL_LAYOUT,
     'symbol-sort-key': ['get', 'rank'],
-    'icon-image': buildImageExpression('marker', ['get', 'category']),
+    'icon-image': MARKER_IMAGE,
     'icon-size': 0.82,
+    // A gas station beside the route keeps its marker, and may lose its name.
+    'icon-allow-overlap': IS_DRIVING,
+    'text-optional': IS_DRIVING,
     'icon-padding': ['step', ['zoom'], 16, 15, 8, 16, 2, 17, 0],
   },
   paint: buildLabelPaint(getCategoryLabelColor()),
@@ -102,19 +121,19 @@ export const RESULT_LAYERS: LayerSpecification[] = [
     source: 'results',
     layout: {
       'symbol-sort-key': ['get', 'resultIndex'],
-      'icon-image': buildImageExpression('marker', ['get', 'category']),
+      'icon-image': MARKER_IMAGE,
       'icon-padding': -3,
     },
   },
 ];
 
-export const ACCURACY_LAYER: LayerSpecification = {
+const ACCURACY_LAYER: LayerSpecification = {
   id: 'position-accuracy',
   type: 'circle',
   source: 'position',
   paint: {
     'circle-color': PRIMARY_COLOR,
-    'circle-opacity': 0.16,
+    'circle-opacity': 0.12,
     'circle-radius': interpolateByZoom(
       [
         [0, ['get', 'radiusAtZoom0Px']],
@@ -124,6 +143,21 @@ export const ACCURACY_LAYER: LayerSpecification = {
     ),
   },
 };
+
+export const POSITION_HALO_LAYERS: LayerSpecification[] = [
+  ACCURACY_LAYER,
+  // An accurate fix has a circle smaller than its dot, which then looks like a marker.
+  {
+    id: 'position-halo',
+    type: 'circle',
+    source: 'position',
+    paint: {
+      'circle-color': getColor('route'),
+      'circle-opacity': 0.18,
+      'circle-radius': 21,
+    },
+  },
+];
 
 export const POSITION_LAYER: LayerSpecification = {
   id: 'position',
@@ -145,8 +179,12 @@ export const PIN_LAYER: LayerSpecification = {
   source: 'pin',
   layout: {
     ...PIN_ICON_LAYOUT,
-    'icon-image': buildImageExpression('pin', ['get', 'category']),
-    'text-field': ['get', 'name'],
+    'icon-image': buildImageExpression(
+      'pin',
+      ['get', 'category'],
+      ['get', 'kind']
+    ),
+    'text-field': PLACE_NAME,
     'text-font': SEMIBOLD_FONT,
     'text-size': 13,
     'text-line-height': 1.1,

@@ -37,7 +37,10 @@ function buildNameLayer(
     filter: ['all', IS_LINE, hasClass(...classes)],
     layout: {
       'symbol-placement': 'line',
-      'symbol-spacing': 200,
+      'symbol-spacing': interpolateByZoom([
+        [12, 150],
+        [15, 200],
+      ]),
       'text-field': STREET_NAME,
       'text-font': MEDIUM_FONT,
       'text-size': interpolateByZoom([
@@ -81,13 +84,13 @@ function buildShieldLayer(
 export const ROAD_NAME_LAYERS: LayerSpecification[] = [
   buildNameLayer(['minor'], 14, 'streetLabel', 9.5),
   buildNameLayer(['motorway'], 14, 'roadLabel', 10.5),
-  // One layer, since MapLibre joins the pieces of a street only within a layer.
-  buildNameLayer(
-    ['trunk', 'primary', 'secondary', 'tertiary'],
-    11,
-    'roadLabel',
-    10.5
-  ),
+  buildNameLayer(['tertiary'], 12.5, 'roadLabel', 10),
+];
+
+/** These orient the user, so they win a collision with a business. */
+export const ARTERIAL_NAME_LAYERS: LayerSpecification[] = [
+  buildNameLayer(['secondary'], 11, 'roadLabel', 10.5),
+  buildNameLayer(['trunk', 'primary'], 10, 'roadLabel', 10.5),
 ];
 
 export const SHIELD_LAYERS: LayerSpecification[] = [

@@ -37,18 +37,18 @@ const ROAD_GROUPS: RoadGroup[] = [
     widthsByClass: {
       track: [0, 0, 0, 0, 0.4, 2, 12],
       service: [0, 0, 0, 0, 0.6, 3.2, 20],
-      minor: [0, 0, 0, 0.6, 2.8, 9, 50],
+      minor: [0, 0, 0, 0.5, 2.6, 9, 50],
     },
     color: 'street',
     casingColor: 'streetCasing',
     distantColor: 'distantStreet',
-    casingZoom: 13,
+    casingZoom: 13.8,
   },
   {
     widthsByClass: {
       tertiary: [0, 0, 0.3, 1.6, 4.6, 12, 60],
       secondary: [0, 0.2, 0.9, 2.8, 6, 14, 68],
-      primary: [0, 0.6, 1.4, 3.4, 7, 16, 74],
+      primary: [0, 0.6, 1.6, 3.8, 7.5, 16, 74],
     },
     color: 'arterial',
     casingColor: 'arterialCasing',

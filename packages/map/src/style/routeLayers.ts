@@ -187,7 +187,8 @@ export const ROUTE_LABEL_LAYER: LayerSpecification = {
     'text-font': SEMIBOLD_FONT,
     'text-size': 13,
     // Centered on its line, a label stays inside the margin of a fitted route.
-    'text-variable-anchor': ['center', 'bottom', 'top'],
+    'text-variable-anchor': ['center', 'bottom', 'top', 'left', 'right'],
+    'text-radial-offset': 1.1,
   },
   paint: {
     'text-color': ['case', IS_SELECTED, '#FFFFFF', getColor('routeLabel')],

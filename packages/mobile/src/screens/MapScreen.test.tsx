@@ -82,3 +82,9 @@ it('removes the pin from the map', async () => {
   await pressButton('Remove pin');
   expect(page.getLatest('setPin')?.place).toBeNull();
 });
+
+it('says that the phone is offline', async () => {
+  const { page } = await renderApp();
+  await page.send({ type: 'connectivityChanged', isOnline: false });
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+});

@@ -1,15 +1,18 @@
 // The home screen: the map, its floating buttons and the search sheet.
+import { useIsFocused } from '@react-navigation/native';
 import {
   formatCoordinates,
   toCoordinates,
   type Place,
 } from '@throughline/shared';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CloseButton } from '../components/common/CloseButton';
 import { ListRow } from '../components/common/ListRow';
+import { Notice } from '../components/common/Notice';
 import { RoundButton } from '../components/common/RoundButton';
 import { Sheet } from '../components/common/Sheet';
 import { SwitchRow } from '../components/common/SwitchRow';
@@ -34,6 +37,8 @@ export function MapScreen({
   const { store } = useMap();
   const shareCoordinates = useShareCoordinates();
   const droppedPin = useMapState(state => state.droppedPin);
+  const isOnline = useMapState(state => state.isOnline);
+  const isFocused = useIsFocused();
   const [isAreaOnly, setIsAreaOnly] = useState(false);
 
   useMapCommand({ type: 'setPin', place: droppedPin });
@@ -57,7 +62,7 @@ export function MapScreen({
       {droppedPin && (
         <View style={tw`-mt-1 mb-2 flex-row items-center px-4`}>
           <ListRow
-            badge={<PlaceIcon category={undefined} />}
+            badge={<PlaceIcon place={droppedPin} />}
             title={droppedPin.name}
             detail={formatCoordinates(droppedPin)}
             onPress={() => openPlace(droppedPin)}
@@ -88,6 +93,16 @@ export function MapScreen({
 
   return (
     <>
+      {isFocused && !isOnline && (
+        <View
+          style={[
+            tw`absolute`,
+            { top: safeArea.top + 16, left: safeArea.left + 16 },
+          ]}
+        >
+          <Notice icon={CloudOff} text="You’re offline" />
+        </View>
+      )}
       <RoundButton
         label="Settings"
         icon={Settings}

@@ -27,11 +27,15 @@ import {
   toEndpoint,
 } from '../helpers/places';
 import type { Detent } from '../helpers/sheetDetents';
+import { useHasShortLabels } from '../hooks/useHasShortLabels';
 import { useMapCommand } from '../hooks/useMapCommand';
 import { useMapSelection } from '../hooks/useMapSelection';
 import { usePageEvent } from '../hooks/usePageEvent';
 import { useShareCoordinates } from '../hooks/useShareCoordinates';
 import type { OverlayScreenProps } from '../navigation/types';
+
+/** A longer name is set in a smaller size. */
+const MAX_TITLE_LENGTH = 28;
 
 export function PlaceDetailScreen({
   route,
@@ -41,6 +45,7 @@ export function PlaceDetailScreen({
   const { tw } = useTheme();
   const { bridge } = useMap();
   const isFocused = useIsFocused();
+  const hasShortLabels = useHasShortLabels();
   const shareCoordinates = useShareCoordinates();
   const [detent, setDetent] = useState<Detent>('half');
   // A pin has only coordinates, which fit in the header.
@@ -77,7 +82,13 @@ export function PlaceDetailScreen({
     <View style={tw`px-4 pb-1`}>
       <View style={tw`-mt-1 flex-row items-start gap-2`}>
         <View style={tw`min-h-11 flex-1 justify-center pt-1`}>
-          <AppText role="heading" variant="title" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant={
+              place.name.length > MAX_TITLE_LENGTH ? 'subtitle' : 'title'
+            }
+            numberOfLines={detent === 'expanded' ? 4 : 2}
+          >
             {place.name}
           </AppText>
           {details !== '' && (
@@ -103,7 +114,8 @@ export function PlaceDetailScreen({
           }
         />
         <Button
-          label="Share coordinates"
+          label={hasShortLabels ? 'Share' : 'Share coordinates'}
+          aria-label="Share coordinates"
           variant="secondary"
           icon={Share}
           style={tw`grow`}
@@ -121,9 +133,11 @@ export function PlaceDetailScreen({
       onClose={navigation.goBack}
       controls={<LocateButton />}
     >
-      <SheetScrollView>
-        <PlaceFacts place={place} />
-      </SheetScrollView>
+      {hasFacts && (
+        <SheetScrollView>
+          <PlaceFacts place={place} />
+        </SheetScrollView>
+      )}
     </Sheet>
   );
 }

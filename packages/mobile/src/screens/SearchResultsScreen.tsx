@@ -13,10 +13,7 @@ import { Touchable } from '../components/common/Touchable';
 import { LocateButton } from '../components/LocateButton';
 import { CategoryChips } from '../components/search/CategoryChips';
 import { ResultList } from '../components/search/ResultList';
-import {
-  SEARCH_PLACEHOLDER,
-  SearchField,
-} from '../components/search/SearchField';
+import { SearchField } from '../components/search/SearchField';
 import { SearchStatus } from '../components/search/SearchStatus';
 import { useTheme } from '../context/ThemeContext';
 import { toEndpoint } from '../helpers/places';
@@ -30,10 +27,6 @@ import { useSearchCamera } from '../hooks/useSearchCamera';
 import type { OverlayScreenProps, RouteEndpoint } from '../navigation/types';
 
 const NO_PLACES: Place[] = [];
-const ENDPOINT_PLACEHOLDERS = {
-  start: 'Search for a start point',
-  end: 'Search for a destination',
-};
 
 export function SearchResultsScreen({
   route,
@@ -107,11 +100,7 @@ export function SearchResultsScreen({
       <View style={tw`flex-row pl-4`}>
         <SearchField
           value={input.query}
-          placeholder={
-            endpointName
-              ? ENDPOINT_PLACEHOLDERS[endpointName]
-              : SEARCH_PLACEHOLDER
-          }
+          target={endpointName ?? 'place'}
           autoFocus={initialQuery === ''}
           isLoading={isLoading && places.length > 0}
           onChangeText={query => setInput({ ...input, query })}

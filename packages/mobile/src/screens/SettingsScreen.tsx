@@ -65,7 +65,8 @@ export function SettingsScreen({
                 avoid: toggleRoadClass(settings.avoid, roadClass),
               })
             }
-            style={tw`min-h-12`}
+            maxFontScale={2}
+            style={tw`min-h-12 py-2`}
           />
         ))}
       </SettingsGroup>

@@ -3,7 +3,12 @@ import { PRIMARY_COLOR } from '@throughline/shared';
 import Navigation from 'lucide-react-native/icons/navigation';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import {
+  ActivityIndicator,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { AppLogo } from '../components/AppLogo';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
@@ -48,8 +53,11 @@ function Loading(): ReactNode {
 function NoConnection(): ReactNode {
   const { tw, colors } = useTheme();
   const { isLandscape } = useScreenLayout();
+  const { fontScale } = useWindowDimensions();
   const { pageLoader } = useMap();
   const { destinationLabel } = useTripSummary();
+  const isCrowded = isLandscape || fontScale > 1;
+  const messageStyle = tw.style('text-center', !isCrowded && 'max-w-60');
 
   return (
     <View style={tw`w-full max-w-110 flex-1`}>
@@ -60,22 +68,23 @@ function NoConnection(): ReactNode {
         <View
           style={tw.style(
             'items-center justify-center rounded-full bg-tint',
-            isLandscape ? 'h-16 w-16' : 'mb-4 h-24 w-24'
+            isCrowded ? 'h-16 w-16' : 'mb-4 h-24 w-24'
           )}
         >
-          <WifiOff size={isLandscape ? 30 : 44} color={colors.link} />
+          <WifiOff size={isCrowded ? 30 : 44} color={colors.link} />
         </View>
         <AppText
           role="heading"
           aria-live="polite"
           variant="title"
-          style={tw.style('text-center', !isLandscape && 'max-w-60')}
+          style={messageStyle}
         >
           A connection is needed to start
         </AppText>
         <AppText
           color="secondary"
-          style={tw.style('text-center', !isLandscape && 'max-w-60')}
+          maxFontSizeMultiplier={1.6}
+          style={messageStyle}
         >
           Check your Wi-Fi or mobile data, then try again.
         </AppText>
@@ -100,7 +109,7 @@ function NoConnection(): ReactNode {
           </View>
         )}
       </ScrollView>
-      <Button label="Retry" onPress={pageLoader.reloadPage} />
+      <Button label="Retry" onPress={pageLoader.reloadPage} style={tw`mt-2`} />
     </View>
   );
 }

@@ -26,6 +26,7 @@ const LIGHT_COLORS = {
   danger: '#D70015',
   pin: PIN_COLOR,
   banner: '#0B2B5C',
+  toast: '#1C1C1E',
   land: '#F4F3F0',
   white: '#FFFFFF',
 };
@@ -47,6 +48,7 @@ const DARK_COLORS: Record<ColorName, string> = {
   warning: '#FFD60A',
   error: '#FF8A84',
   banner: '#123A78',
+  toast: '#48484A',
   land: '#1F2329',
 };
 
@@ -135,14 +137,17 @@ function createTheme(
   colorScheme: ColorScheme,
   colors: Record<ColorName, string>
 ): Theme {
-  const shadowColor = `rgba(0, 0, 0, ${colorScheme === 'dark' ? 0.45 : 0.14})`;
+  const isDark = colorScheme === 'dark';
+  const shadowColor = `rgba(0, 0, 0, ${isDark ? 0.45 : 0.14})`;
+  // A shadow alone does not separate a dark surface from the dark map.
+  const outline = isDark ? '0px 0px 0px 1px rgba(255, 255, 255, 0.1), ' : '';
   return {
     colorScheme,
     colors,
     categoryColors: CATEGORY_LABEL_COLORS[colorScheme],
     shadows: {
-      floating: { boxShadow: `0px 2px 10px ${shadowColor}` },
-      sheet: { boxShadow: `0px 0px 18px ${shadowColor}` },
+      floating: { boxShadow: `${outline}0px 2px 10px ${shadowColor}` },
+      sheet: { boxShadow: `${outline}0px 0px 18px ${shadowColor}` },
     },
     tw: create({
       theme: {

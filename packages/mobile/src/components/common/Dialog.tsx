@@ -1,8 +1,9 @@
 // A question in a card over the dimmed screen. Children are its buttons.
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Animated, Modal, ScrollView, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useEntranceAnimation } from '../../hooks/useEntranceAnimation';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { AppText } from './AppText';
 
@@ -19,8 +20,9 @@ export function Dialog({
   onDismiss,
   children,
 }: DialogProps): ReactNode {
-  const { tw, shadows, isMotionReduced } = useTheme();
+  const { tw, shadows } = useTheme();
   const { safeArea } = useScreenLayout();
+  const opacity = useEntranceAnimation();
   useBackButton(onDismiss);
 
   return (
@@ -29,20 +31,25 @@ export function Dialog({
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      // iOS can refuse to present a dialog while another one animates out.
+      animationType="none"
       onRequestClose={onDismiss}
     >
-      <View
+      <Animated.View
         style={[
           tw`flex-1 items-center justify-center bg-black/50 px-6`,
-          { paddingTop: safeArea.top + 8, paddingBottom: safeArea.bottom + 8 },
+          {
+            opacity,
+            paddingTop: safeArea.top + 8,
+            paddingBottom: safeArea.bottom + 8,
+          },
         ]}
       >
         <View
           role="alertdialog"
           aria-label={title}
           style={[
-            tw`w-full max-w-96 shrink rounded-sheet border border-border bg-background`,
+            tw`w-full max-w-96 shrink rounded-sheet bg-background`,
             shadows.sheet,
           ]}
         >
@@ -55,13 +62,15 @@ export function Dialog({
                 {title}
               </AppText>
               {message !== undefined && (
-                <AppText color="secondary">{message}</AppText>
+                <AppText color="secondary" maxFontSizeMultiplier={1.5}>
+                  {message}
+                </AppText>
               )}
             </View>
             {children}
           </ScrollView>
         </View>
-      </View>
+      </Animated.View>
     </Modal>
   );
 }

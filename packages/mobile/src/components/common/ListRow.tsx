@@ -26,11 +26,20 @@ export function ListRow({
     >
       {badge}
       <View style={tw`flex-1`}>
-        <AppText variant="headline" numberOfLines={1}>
+        <AppText
+          variant="headline"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+        >
           {title}
         </AppText>
         {detail !== undefined && (
-          <AppText variant="footnote" color="secondary" numberOfLines={1}>
+          <AppText
+            variant="footnote"
+            color="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {detail}
           </AppText>
         )}

@@ -14,6 +14,7 @@ interface SwitchRowProps {
   isOn: boolean;
   onChange(isOn: boolean): void;
   variant?: TextVariant;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +23,7 @@ export function SwitchRow({
   isOn,
   onChange,
   variant = 'body',
+  maxFontScale = 1.5,
   style,
 }: SwitchRowProps): ReactNode {
   const { tw, isMotionReduced } = useTheme();
@@ -46,7 +48,11 @@ export function SwitchRow({
       onPress={() => onChange(!isOn)}
       style={[tw`min-h-11 flex-row items-center justify-between gap-2`, style]}
     >
-      <AppText variant={variant} maxFontSizeMultiplier={1.5} style={tw`shrink`}>
+      <AppText
+        variant={variant}
+        maxFontSizeMultiplier={maxFontScale}
+        style={tw`shrink`}
+      >
         {label}
       </AppText>
       <View

@@ -39,7 +39,7 @@ function ToastCard({
     <Animated.View
       role="alert"
       style={[
-        tw`absolute flex-row items-center gap-2.5 rounded-2xl bg-text px-3.5 py-3`,
+        tw`absolute flex-row items-center gap-2.5 rounded-2xl bg-toast px-3.5 py-3`,
         shadows.floating,
         { opacity, pointerEvents: 'none' },
         position ?? {
@@ -49,10 +49,10 @@ function ToastCard({
         },
       ]}
     >
-      <Info size={19} color={colors.background} />
+      <Info size={19} color={colors.white} />
       <AppText
         variant="callout"
-        color="background"
+        color="white"
         maxFontSizeMultiplier={1.5}
         style={tw`shrink`}
       >

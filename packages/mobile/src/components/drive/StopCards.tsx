@@ -90,9 +90,7 @@ function PinnedPlaceCard({
   });
   return (
     <PlaceCard
-      badge={
-        <PlaceIcon category={pinnedPlace.place.category} size={BADGE_SIZE} />
-      }
+      badge={<PlaceIcon place={pinnedPlace.place} size={BADGE_SIZE} />}
       title={pinnedPlace.place.name}
       detail={`Pinned · ${countdown}`}
     >

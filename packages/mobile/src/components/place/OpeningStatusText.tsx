@@ -1,5 +1,7 @@
 // "Open · Closes 9 PM", in the place's own time zone.
 import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import type { OpeningStatus } from '../../helpers/openingHours';
 import { FONTS, type ColorName, type TextVariant } from '../../theme/theme';
 import { AppText } from '../common/AppText';
@@ -15,15 +17,17 @@ export function OpeningStatusText({
   variant,
   color,
 }: OpeningStatusTextProps): ReactNode {
+  const { colors } = useTheme();
   return (
     <AppText variant={variant} color={color}>
-      <AppText
-        variant={variant}
-        color={status.isOpen ? 'success' : 'error'}
-        style={{ fontFamily: FONTS.semibold }}
+      <Text
+        style={{
+          color: status.isOpen ? colors.success : colors.error,
+          fontFamily: FONTS.semibold,
+        }}
       >
         {status.isOpen ? 'Open' : 'Closed'}
-      </AppText>
+      </Text>
       {status.detail !== undefined && ` · ${status.detail}`}
     </AppText>
   );

@@ -9,7 +9,7 @@ import { ScrollView, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
-import { CATEGORY_ICONS } from '../place/PlaceIcon';
+import { PLACE_ICONS } from '../place/PlaceIcon';
 
 /** How much of the previous chip stays visible left of the selected one. */
 const SCROLL_MARGIN = 140;
@@ -39,7 +39,7 @@ export function CategoryChips({
       contentContainerStyle={tw`gap-2 px-4`}
     >
       {CATEGORIES.map(category => {
-        const Icon = CATEGORY_ICONS[category];
+        const Icon = PLACE_ICONS[category];
         const isSelected = category === selectedCategory;
         return (
           <Touchable

@@ -49,7 +49,7 @@ export function ResultList({
             aria-live="polite"
             variant="overline"
             color="secondary"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.2}
           >
             {rows.length > 0 &&
               `${rows.length} ${rows.length === 1 ? 'place' : 'places'}`}
@@ -57,6 +57,7 @@ export function ResultList({
           <SwitchRow
             label="This area only"
             variant="callout"
+            maxFontScale={1.3}
             isOn={isAreaOnly}
             onChange={onAreaOnlyChange}
             style={tw`shrink`}

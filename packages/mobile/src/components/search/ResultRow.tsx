@@ -8,7 +8,7 @@ import {
   type Place,
 } from '@throughline/shared';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { getOpeningStatus } from '../../helpers/openingHours';
 import {
@@ -20,6 +20,9 @@ import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { OpeningStatusText } from '../place/OpeningStatusText';
 import { PlaceIcon } from '../place/PlaceIcon';
+
+/** Larger text needs the icon's width. */
+const MAX_ICON_FONT_SCALE = 1.5;
 
 interface ResultRowProps {
   place: Place;
@@ -35,6 +38,7 @@ export function ResultRow({
   onPress,
 }: ResultRowProps): ReactNode {
   const { tw } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const status = useMemo(() => getOpeningStatus(place, nowMs), [place, nowMs]);
   const details = joinDetails([
     getCategoryLabel(place) ?? place.kind,
@@ -46,12 +50,12 @@ export function ResultRow({
       onPress={() => onPress(place)}
       style={tw`mx-4 min-h-15 flex-row items-center gap-3 border-b border-border py-2.5`}
     >
-      <PlaceIcon category={place.category} />
+      {fontScale <= MAX_ICON_FONT_SCALE && <PlaceIcon place={place} />}
       <View style={tw`flex-1`}>
         <AppText variant="headline" numberOfLines={2}>
           {place.name}
         </AppText>
-        <AppText variant="footnote" color="secondary" numberOfLines={2}>
+        <AppText variant="footnote" color="secondary" numberOfLines={3}>
           {details || formatCoordinates(place)}
         </AppText>
         {status && (

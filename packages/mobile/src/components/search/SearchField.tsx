@@ -9,11 +9,17 @@ import {
   type TextInputProps,
 } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useHasShortLabels } from '../../hooks/useHasShortLabels';
 import { FONTS } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
-export const SEARCH_PLACEHOLDER = 'Search places or addresses';
+/** The long form is also the accessible name. */
+const PLACEHOLDERS = {
+  place: { long: 'Search places or addresses', short: 'Search places' },
+  start: { long: 'Search for a start point', short: 'Start point' },
+  end: { long: 'Search for a destination', short: 'Destination' },
+};
 
 const FIELD_CLASSES =
   'min-h-12 flex-row items-center gap-2.5 rounded-button bg-alternate pl-3.5';
@@ -21,8 +27,14 @@ const MAX_FONT_SCALE = 1.5;
 
 export function SearchFieldButton({ onPress }: { onPress(): void }): ReactNode {
   const { tw, colors } = useTheme();
+  const hasShortLabels = useHasShortLabels();
+  const { long, short } = PLACEHOLDERS.place;
   return (
-    <Touchable onPress={onPress} style={tw.style(FIELD_CLASSES, 'pr-3')}>
+    <Touchable
+      aria-label={long}
+      onPress={onPress}
+      style={tw.style(FIELD_CLASSES, 'pr-3')}
+    >
       <Search size={20} color={colors.text} />
       <AppText
         color="secondary"
@@ -30,7 +42,7 @@ export function SearchFieldButton({ onPress }: { onPress(): void }): ReactNode {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={tw`shrink`}
       >
-        {SEARCH_PLACEHOLDER}
+        {hasShortLabels ? short : long}
       </AppText>
     </Touchable>
   );
@@ -38,16 +50,19 @@ export function SearchFieldButton({ onPress }: { onPress(): void }): ReactNode {
 
 interface SearchFieldProps extends TextInputProps {
   value: string;
-  placeholder: string;
+  target: keyof typeof PLACEHOLDERS;
   isLoading: boolean;
   onChangeText(text: string): void;
 }
 
 export function SearchField({
+  target,
   isLoading,
   ...props
 }: SearchFieldProps): ReactNode {
   const { tw, colors, colorScheme } = useTheme();
+  const hasShortLabels = useHasShortLabels();
+  const { long, short } = PLACEHOLDERS[target];
   const inputRef = useRef<TextInput>(null);
 
   function clearText(): void {
@@ -67,7 +82,8 @@ export function SearchField({
       <TextInput
         ref={inputRef}
         role="searchbox"
-        aria-label={props.placeholder}
+        aria-label={long}
+        placeholder={hasShortLabels ? short : long}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

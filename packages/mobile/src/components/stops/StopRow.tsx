@@ -40,7 +40,7 @@ export const StopRow = memo(function StopRow({
       onPress={() => onSelect(stop)}
       style={tw`min-h-18 flex-row items-center gap-3 border-b border-border py-2`}
     >
-      <PlaceIcon category={place.category} size={40} />
+      <PlaceIcon place={place} size={40} />
       <View style={tw`flex-1`}>
         <AppText
           variant="headline"

@@ -24,7 +24,7 @@ import { RoundButton } from '../common/RoundButton';
 import { Sheet } from '../common/Sheet';
 import { SheetScrollView } from '../common/SheetScrollView';
 import { StatusMessage } from '../common/StatusMessage';
-import { CATEGORY_ICONS } from '../place/PlaceIcon';
+import { PLACE_ICONS } from '../place/PlaceIcon';
 import { CategoryChips } from '../search/CategoryChips';
 import { StopRow } from './StopRow';
 
@@ -165,7 +165,7 @@ export function StopsAheadSheet({
             ))}
             {stops.length === 0 && !hasMore && (
               <StatusMessage
-                icon={CATEGORY_ICONS[category]}
+                icon={PLACE_ICONS[category]}
                 title="None mapped along this stretch"
                 detail="Try another category."
               />
