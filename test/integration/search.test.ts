@@ -153,3 +153,11 @@ describe('with Nominatim down', async () => {
     expect(response.json().error).toBe('upstream_unavailable');
   });
 });
+
+it('finds a downtown intersection', async () => {
+  const [place] = await search('stone ave & congress');
+  expect(place.kind).toBe('Intersection');
+  expect(computeDistanceM(toLonLat(place), [-110.9712, 32.2219])).toBeLessThan(
+    100
+  );
+});

@@ -5,7 +5,8 @@ import {
   type Place,
 } from '@throughline/shared';
 import Database from 'better-sqlite3';
-import { openGazetteer, type Gazetteer } from './gazetteer';
+import { openGazetteer, type Gazetteer, type StreetMatch } from './gazetteer';
+import { prepareIntersectionFinder } from './intersectionFinder';
 import {
   preparePlaceMatcher,
   type PlaceMatch,
@@ -24,6 +25,8 @@ export interface BusinessTile {
 export interface BusinessIndex extends Gazetteer {
   /** Businesses and landmarks, best first. */
   findPlaces(query: PlaceQuery): PlaceMatch[];
+  /** Where the two streets in a query meet, nearest first. */
+  findIntersections(query: PlaceQuery): StreetMatch[];
   /** Each tile at `BUSINESS_LAYER_ZOOM` that has a business, once. */
   iterateTiles(): Iterable<BusinessTile>;
   close(): void;
@@ -67,6 +70,7 @@ export function openBusinessIndex(file: string): BusinessIndex {
   return {
     ...openGazetteer(database),
     findPlaces: preparePlaceMatcher(database),
+    findIntersections: prepareIntersectionFinder(database),
     iterateTiles: () => iterateTiles(database),
     close: () => database.close(),
   };

@@ -6,7 +6,7 @@ import { roundCoordinate } from './placeRecord';
 import { getKeyOfPoint } from './quadkey';
 import { createStateLocator, parseStateCode } from './states';
 import { parseStreetName } from './streetNames';
-import type { OsmFeature } from './types';
+import type { OsmFeature, OsmTags } from './types';
 import { splitWords, toNameKey } from './words';
 
 /** By `place` tag. `population` is assumed where the feature states none. */
@@ -28,6 +28,14 @@ export const STREET_HIGHWAY_VALUES = ['trunk', 'primary', 'secondary', 'tertiary
 /** A cell of this zoom is about 4 km wide. */
 const STREET_CELL_ZOOM = 13;
 
+export function isNamedStreet(
+  tags: OsmTags
+): tags is OsmTags & { name: string } {
+  return (
+    Boolean(tags.name) && STREET_HIGHWAY_VALUES.includes(tags.highway ?? '')
+  );
+}
+
 /** Returns a function that stores a feature if it is a town or a street. */
 export function createGazetteerWriter(
   database: Database
@@ -41,7 +49,7 @@ export function createGazetteerWriter(
     (@nameKey, @cellKey, @direction, @suffix, @id, @name, @lon, @lat)`);
 
   return ({ id, tags, geometry }, point) => {
-    const { name, place = '', highway = '' } = tags;
+    const { name, place = '' } = tags;
     if (!name) return;
     const [lon, lat] = point.map(roundCoordinate);
     const townKind = TOWN_KINDS.get(place);
@@ -61,7 +69,7 @@ export function createGazetteerWriter(
         lon,
         lat,
       });
-    } else if (STREET_HIGHWAY_VALUES.includes(highway)) {
+    } else if (isNamedStreet(tags)) {
       const { baseWords, direction, suffix } = parseStreetName(
         splitWords(name)
       );

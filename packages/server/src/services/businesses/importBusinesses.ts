@@ -8,6 +8,7 @@ import {
 import Database from 'better-sqlite3';
 import { isInUnitedStates } from '../coverage';
 import { createGazetteerWriter } from './gazetteerWriter';
+import { createIntersectionWriter } from './intersectionWriter';
 import { createPlaceRecord } from './placeRecord';
 import { getCategoryCode, toRowid } from './rowid';
 import { INDEX_SCHEMA } from './schema';
@@ -71,14 +72,17 @@ export async function importBusinesses(
     database.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
     database.exec(`BEGIN; ${INDEX_SCHEMA}`);
     const addToGazetteer = createGazetteerWriter(database);
+    const intersectionWriter = createIntersectionWriter(database);
 
     for await (const feature of features) {
       const { point, box } = locateFeature(feature);
       if (!isInUnitedStates(point)) continue;
       addToGazetteer(feature, point);
+      intersectionWriter.addFeature(feature);
       const record = createPlaceRecord(feature, point);
       if (record) stagingTable.addRecord(record, box);
     }
+    intersectionWriter.writeIntersections();
     stagingTable.mergeDuplicates();
     const businessCount = writePlaces(database, stagingTable);
 

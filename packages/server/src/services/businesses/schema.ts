@@ -2,7 +2,7 @@
 import { TERM_MARKERS } from './terms';
 
 /** Increment when the tables or the terms change. */
-export const INDEX_FORMAT_VERSION = 1;
+export const INDEX_FORMAT_VERSION = 2;
 
 export const INDEX_SCHEMA = `
   PRAGMA user_version = ${INDEX_FORMAT_VERSION};
@@ -30,5 +30,11 @@ export const INDEX_SCHEMA = `
     name_key TEXT, cell_key INTEGER, direction TEXT, suffix TEXT,
     id TEXT NOT NULL, name TEXT NOT NULL, lon REAL NOT NULL, lat REAL NOT NULL,
     PRIMARY KEY (name_key, cell_key, direction, suffix)
+  ) WITHOUT ROWID;
+  -- Each pair of streets is stored in one order only.
+  CREATE TABLE intersections (
+    first_key TEXT, second_key TEXT, lon REAL, lat REAL,
+    first_name TEXT, second_name TEXT,
+    PRIMARY KEY (first_key, second_key, lon, lat, first_name, second_name)
   ) WITHOUT ROWID;
 `;

@@ -29,6 +29,10 @@ export function hasHouseNumber(query: string): boolean {
   return HOUSE_NUMBER_PATTERN.test(query);
 }
 
+export function isZipCode(word: string): boolean {
+  return ZIP_CODE_PATTERN.test(word);
+}
+
 /** Whether `query` has a house number, a ZIP code or a street suffix. */
 export function isAddressLike(query: string): boolean {
   return (

@@ -1,4 +1,4 @@
-// Orders towns and streets among the businesses that share their name.
+// Orders towns, streets and intersections among the businesses that share their name.
 import { isInsideBox, toLonLat, type Place } from '@throughline/shared';
 import type { BusinessIndex } from '../businesses';
 import type { StreetMatch, TownMatch } from '../businesses/gazetteer';
@@ -129,7 +129,23 @@ function isConvincing(match: PlaceMatch): boolean {
   );
 }
 
-/** Adds the towns and streets that `query` names to its `matches`. */
+/** "barnes and noble" is a business, even where those two streets meet. */
+function rankIntersections(
+  matches: PlaceMatch[],
+  intersections: StreetMatch[]
+): Place[] {
+  const nearbyMatches = matches.filter(isNearby);
+  return listPlaces(
+    nearbyMatches.filter(hasMatchingName),
+    intersections.filter(isNearby),
+    nearbyMatches,
+    matches.filter(hasMatchingName),
+    intersections,
+    matches
+  );
+}
+
+/** Adds the towns, streets or intersections that `query` names to its `matches`. */
 export function mergeMatches(
   index: BusinessIndex,
   query: PlaceQuery,
@@ -137,6 +153,18 @@ export function mergeMatches(
 ): IndexResults {
   const gazetteerMatches = findGazetteerMatches(index, query);
   const { towns, completions, streets } = gazetteerMatches;
+  // "Lewis and Clark Road" is one street.
+  const intersections =
+    query.category || streets.some(isNearby)
+      ? []
+      : index.findIntersections(query);
+  if (intersections.length > 0) {
+    return {
+      places: rankIntersections(matches, intersections),
+      isConclusive: true,
+    };
+  }
+
   const isSpelledCorrectly = towns.some(isLikelyTown) || streets.some(isNearby);
   return {
     places: rankPlaces(

@@ -232,6 +232,13 @@ describe('geocoder', () => {
     );
   });
 
+  it('receives only the ZIP code of a town with its ZIP code', async () => {
+    const searchAddresses = async ({ query }) => [buildAddress(query, ORIGIN)];
+    expect(await searchNames('Lyons, KS 67554', {}, searchAddresses)).toEqual([
+      '67554',
+    ]);
+  });
+
   it('is asked again without the state, and must not answer in another', async () => {
     const houses = [
       { ...buildAddress('Kansas', ORIGIN), locality: 'Lyons, KS' },

@@ -12,6 +12,7 @@ import type { Geocoder } from '../types';
 import {
   hasHouseNumber,
   isAddressLike,
+  isZipCode,
   normalizeAddress,
 } from './addressQuery';
 import { geocode, tryGeocode } from './geocode';
@@ -31,8 +32,8 @@ export interface SearchServices {
 const PROXIMITY_PATTERN =
   /^(nearest|closest|nearby)\s+(?=\S)|(?<=\S)\s+(near me|near here|nearby|around me|close by)$/gi;
 
-/** "pizza in 85701": the geocoder locates what is not a town in the index. */
-async function searchGeocodedLocation(
+/** "pizza in 85701" or "gas near oak and 6th": a location that is not a town. */
+async function searchOtherLocation(
   { businessIndex, geocoder }: SearchServices,
   query: PlaceQuery,
   signal: AbortSignal
@@ -42,13 +43,33 @@ async function searchGeocodedLocation(
   );
   if (!locatedQuery) return [];
   const { subjectWords, locationWords } = locatedQuery;
-  const [location] = await tryGeocode(
-    geocoder,
-    { query: locationWords.join(' '), center: query.center },
-    signal
-  );
+  const { center } = query;
+  const [intersection] = businessIndex.findIntersections({
+    words: locationWords,
+    center,
+  });
+  const [location] = intersection
+    ? [intersection.place]
+    : await tryGeocode(
+        geocoder,
+        { query: locationWords.join(' '), center },
+        signal
+      );
   if (!location) return [];
   return searchNearLocation(businessIndex, query, subjectWords, location);
+}
+
+/** "Tucson, AZ 85719": the geocoder would match the town's name to buildings. */
+async function searchTownWithZipCode(
+  { businessIndex, geocoder }: SearchServices,
+  { words, center, category, bbox }: PlaceQuery,
+  signal: AbortSignal
+): Promise<Place[]> {
+  const zipCode = words.at(-1)!;
+  if (category || !isZipCode(zipCode)) return [];
+  if (businessIndex.findTowns(words.slice(0, -1), center).length === 0)
+    return [];
+  return tryGeocode(geocoder, { query: zipCode, center, bbox }, signal);
 }
 
 async function collectPlaces(
@@ -66,9 +87,12 @@ async function collectPlaces(
     : searchIndex(businessIndex, query);
   if (isConclusive) return places;
 
+  const zipCodePlaces = await searchTownWithZipCode(services, query, signal);
+  if (zipCodePlaces.length > 0) return zipCodePlaces;
+
   // The "IN" of an address is Indiana.
   if (!hasHouseNumber(text)) {
-    const locatedPlaces = await searchGeocodedLocation(services, query, signal);
+    const locatedPlaces = await searchOtherLocation(services, query, signal);
     if (locatedPlaces.length > 0) return locatedPlaces;
   }
   if (category) return places;
