@@ -1,19 +1,16 @@
 // The state of the location and the signal, shown over the map.
-import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Satellite from 'lucide-react-native/icons/satellite';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { useDriveState } from '../../context/DriveContext';
 import { useMap, useMapState } from '../../context/MapContext';
 import { useTheme } from '../../context/ThemeContext';
 import { describeNoSignal } from '../../helpers/corridorText';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { selectIsSearchingForGps } from '../../services/trip/driveState';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
 import { MIN_SPACIOUS_SCREEN_HEIGHT } from './ManeuverBanner';
 
 export function DriveNotices({
@@ -26,13 +23,19 @@ export function DriveNotices({
   const isOnline = useMapState(state => state.isOnline);
 
   const isLocating = useMapState(state => state.isLocating);
-  const { isLocationDenied, isSearchingForGps, isOffRoute, hasPinnedPlace } =
-    useDriveState(state => ({
-      isLocationDenied: state.isLocationDenied,
-      isSearchingForGps: selectIsSearchingForGps(state),
-      isOffRoute: state.progress.isOffRoute,
-      hasPinnedPlace: state.trip.pinnedPlace !== null,
-    }));
+  const {
+    isLocationDenied,
+    isLocationApproximate,
+    isSearchingForGps,
+    isOffRoute,
+    hasPinnedPlace,
+  } = useDriveState(state => ({
+    isLocationDenied: state.isLocationDenied,
+    isLocationApproximate: state.isLocationApproximate,
+    isSearchingForGps: selectIsSearchingForGps(state),
+    isOffRoute: state.progress.isOffRoute,
+    hasPinnedPlace: state.trip.pinnedPlace !== null,
+  }));
 
   // A short screen has room for this notice or the pinned place, not both.
   const hasRoom =
@@ -55,7 +58,14 @@ export function DriveNotices({
         </Notice>
       )}
       {!isLocationDenied && isSearchingForGps && (
-        <Notice icon={Satellite} text="Searching for GPS" />
+        <Notice
+          icon={Satellite}
+          text={
+            isLocationApproximate
+              ? 'Searching for GPS. Check that Precise Location is on.'
+              : 'Searching for GPS'
+          }
+        />
       )}
       {!isOnline && !isOffRoute && hasRoom && <NoSignalNotice />}
       {isChangingStop && <Notice text="Updating your route…" />}
@@ -69,42 +79,4 @@ function NoSignalNotice(): ReactNode {
     describeNoSignal(drive.routeId, drive.distanceAlongM, corridor)
   );
   return <Notice icon={CloudOff} text={text} announcement="No signal" />;
-}
-
-interface NoticeProps extends PropsWithChildren {
-  /** A spinner is shown without one. */
-  icon?: LucideIcon;
-  text: string;
-  /** Read to screen reader users instead of a `text` that keeps changing. */
-  announcement?: string;
-}
-
-function Notice({
-  icon: Icon,
-  text,
-  announcement = text,
-  children,
-}: NoticeProps): ReactNode {
-  const { tw, colors, shadows } = useTheme();
-  useAnnouncement(announcement);
-  return (
-    <View
-      style={[
-        tw`max-w-full flex-row items-center gap-2 self-start rounded-[18px] bg-card px-3.5 py-2`,
-        shadows.floating,
-      ]}
-    >
-      <View>
-        {Icon ? (
-          <Icon size={18} color={colors.warning} />
-        ) : (
-          <ActivityIndicator color={colors.link} />
-        )}
-      </View>
-      <AppText variant="label" maxFontSizeMultiplier={1.3} style={tw`shrink`}>
-        {text}
-      </AppText>
-      {children}
-    </View>
-  );
 }

@@ -25,6 +25,8 @@ const TICK_INTERVAL_MS = 1000;
 const CHECKPOINT_INTERVAL_MS = 60_000;
 /** Below this speed the direction of travel is unknown. */
 const MIN_HEADING_SPEED_MPS = 2;
+/** Phones report at least this error when precise location is turned off. */
+const MIN_APPROXIMATE_ACCURACY_M = 1000;
 
 export interface DriveDependencies {
   services: Pick<PlatformServices, 'speech' | 'keepAwake' | 'getCurrentTimeMs'>;
@@ -79,6 +81,7 @@ export class DriveSession {
       progress,
       timestampMs,
       isLocationDenied: false,
+      isLocationApproximate: false,
       isAwaitingFix: true,
     }));
   }
@@ -107,7 +110,9 @@ export class DriveSession {
     this.map.show(trip.route, progress.drive);
     this.saveCheckpoint();
     const { position } = mapStore.getState();
-    if (position) this.handleFix(position);
+    // This fix can be old, so no position may be estimated from its velocity.
+    if (position)
+      this.handleFix({ ...position, speedMps: null, headingDeg: null });
   }
 
   stop(): void {
@@ -121,7 +126,7 @@ export class DriveSession {
 
   /**
    * A hidden page reports no fixes. The car can have parked meanwhile, so the
-   * engine gets no tick from which to estimate a position until the next fix.
+   * engine gets no tick from which to estimate a position until it accepts a fix.
    */
   setInBackground(isInBackground: boolean): void {
     this.isInBackground = isInBackground;
@@ -156,10 +161,16 @@ export class DriveSession {
   }
 
   private handleFix(fix: PositionFix): void {
-    this.dispatch(
-      { type: 'positionFix', fix, timestampMs: this.getTimeMs() },
-      { isLocationDenied: false, isAwaitingFix: false }
-    );
+    const previousMotion = this.guidance.motion;
+    this.dispatch({ type: 'positionFix', fix, timestampMs: this.getTimeMs() });
+    // The engine ignores a coarse or repeated fix, and keeps its last motion.
+    const { motion } = this.guidance;
+    this.store.setState(({ isAwaitingFix }) => ({
+      isLocationDenied: false,
+      isLocationApproximate:
+        motion === null && fix.accuracyM >= MIN_APPROXIMATE_ACCURACY_M,
+      isAwaitingFix: isAwaitingFix && motion === previousMotion,
+    }));
   }
 
   private handleTick(): void {

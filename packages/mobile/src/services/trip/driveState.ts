@@ -9,7 +9,9 @@ export interface DriveState {
   /** The clock at the latest fix or tick. */
   timestampMs: number;
   isLocationDenied: boolean;
-  /** True until the first fix of the drive, and of each return to the app. */
+  /** Whether no fix of this drive was precise, and the latest is very coarse. */
+  isLocationApproximate: boolean;
+  /** True until the first usable fix of the drive, and of each return to the app. */
   isAwaitingFix: boolean;
 }
 
