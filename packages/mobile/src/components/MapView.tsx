@@ -30,7 +30,7 @@ export function MapView(): ReactNode {
         backgroundColor={colors.land}
         onMessage={json => bridge.receive(json)}
         onLoadError={pageLoader.reportLoadError}
-        onRendererGone={pageLoader.reloadPage}
+        onRendererGone={pageLoader.reportRendererGone}
       />
       <View
         style={[

@@ -21,7 +21,7 @@ import {
   type MapStore,
 } from '../services/mapStore';
 import { createPageLoader, type PageLoader } from '../services/pageLoader';
-import type { MapWebViewHandle } from '../services/platform';
+import type { MapWebViewHandle, PlatformServices } from '../services/platform';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -35,7 +35,7 @@ export interface MapConnection {
 
 const MapContext = createContext<MapConnection | null>(null);
 
-function createMapConnection(): MapConnection {
+function createMapConnection(services: PlatformServices): MapConnection {
   const webViewRef = createRef<MapWebViewHandle>();
   const bridge = new MapBridge(json => webViewRef.current?.postMessage(json));
   const store = createMapStore(bridge);
@@ -43,14 +43,14 @@ function createMapConnection(): MapConnection {
     webViewRef,
     bridge,
     store,
-    pageLoader: createPageLoader(bridge, store),
+    pageLoader: createPageLoader(bridge, store, services.subscribeToAppState),
     requestPosition: createLocator(bridge, store),
   };
 }
 
 export function MapProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
-  const [connection] = useState(createMapConnection);
+  const [connection] = useState(() => createMapConnection(services));
   const { bridge, store } = connection;
 
   useEffect(

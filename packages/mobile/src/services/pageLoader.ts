@@ -2,19 +2,25 @@
 import { REQUEST_TIMEOUT_MS } from '@throughline/shared';
 import type { MapBridge } from './mapBridge';
 import type { MapStore } from './mapStore';
-import type { Unsubscribe } from './platform';
+import type { PlatformServices, Unsubscribe } from './platform';
 
 export interface PageLoader {
   /** Follows the current load until the returned function is called. */
   watchLoad(): Unsubscribe;
   reportLoadError(): void;
+  /** Reloads the page, but not before the app is in the foreground. */
+  reportRendererGone(): void;
   reloadPage(): void;
 }
 
 export function createPageLoader(
   bridge: MapBridge,
-  store: MapStore
+  store: MapStore,
+  subscribeToAppState: PlatformServices['subscribeToAppState']
 ): PageLoader {
+  let isInBackground = false;
+  let isRendererGone = false;
+
   function reportLoadError(): void {
     store.setState({ pageStatus: 'failed' });
   }
@@ -34,17 +40,31 @@ export function createPageLoader(
   function watchLoad(): Unsubscribe {
     // A slow page keeps loading after the timeout, and still starts the app.
     const timer = setTimeout(reportLoadError, REQUEST_TIMEOUT_MS);
-    const unsubscribe = bridge.subscribe('pageReady', () => {
-      clearTimeout(timer);
-      void completeStartup();
-    });
+    const subscriptions = [
+      bridge.subscribe('pageReady', () => {
+        clearTimeout(timer);
+        void completeStartup();
+      }),
+      subscribeToAppState(appState => {
+        isInBackground = appState === 'background';
+        if (!isInBackground && isRendererGone) reloadPage();
+      }),
+    ];
     return () => {
       clearTimeout(timer);
-      unsubscribe();
+      for (const unsubscribe of subscriptions) unsubscribe();
     };
   }
 
+  // Android mounts no view in the background, so that load would time out.
+  function reportRendererGone(): void {
+    isRendererGone = true;
+    if (isInBackground) bridge.disconnect();
+    else reloadPage();
+  }
+
   function reloadPage(): void {
+    isRendererGone = false;
     const isRecovery = bridge.isDriving();
     bridge.disconnect();
     store.setState(({ pageLoad, pageStatus }) => ({
@@ -54,5 +74,5 @@ export function createPageLoader(
     }));
   }
 
-  return { watchLoad, reportLoadError, reloadPage };
+  return { watchLoad, reportLoadError, reportRendererGone, reloadPage };
 }
