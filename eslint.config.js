@@ -7,6 +7,11 @@ import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
+const TEXT_NODE_SELECTORS = [
+  'JSXText[value=/\\S/]',
+  'JSXExpressionContainer > :matches(Literal, TemplateLiteral)',
+];
+
 const ALLOWED_IMPORTS = {
   mobile: ['guidance', 'shared'],
   guidance: ['shared'],
@@ -78,6 +83,15 @@ export default defineConfig(
         'fetch',
         'XMLHttpRequest',
         'WebSocket',
+      ],
+      // A browser draws such a string, so the preview hides the error.
+      'no-restricted-syntax': [
+        'error',
+        ...TEXT_NODE_SELECTORS.map(selector => ({
+          selector: `JSXElement:not([openingElement.name.name=/Text$/]) > ${selector}`,
+          message:
+            'React Native accepts a string only inside a Text component.',
+        })),
       ],
     },
   },
