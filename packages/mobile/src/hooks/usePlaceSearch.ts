@@ -38,6 +38,11 @@ interface PlaceSearch {
 
 const IDLE: SearchOutcome = { type: 'idle' };
 
+/** The length by which the request's schema measures a query. */
+function countCodePoints(text: string): number {
+  return [...text].length;
+}
+
 async function runSearch(
   { bridge, store }: MapConnection,
   options: SearchOptions,
@@ -50,7 +55,7 @@ async function runSearch(
   const coordinates = parseTypedCoordinates(query);
   if (coordinates)
     return { type: 'found', places: [createPin(coordinates)], center };
-  if (query.length > MAX_QUERY_LENGTH)
+  if (countCodePoints(query) > MAX_QUERY_LENGTH)
     return { type: 'failed', code: 'query_too_long' };
   if (isAreaOnly && computeBoxWidthM(viewport.bbox) > MAX_SEARCH_AREA_WIDTH_M) {
     return { type: 'failed', code: 'area_too_large' };
@@ -77,7 +82,7 @@ export function usePlaceSearch({
 }: SearchOptions): PlaceSearch {
   const map = useMap();
   const query = typedQuery.trim();
-  const isSearchable = query.length >= MIN_QUERY_LENGTH;
+  const isSearchable = countCodePoints(query) >= MIN_QUERY_LENGTH;
   const [attempt, repeatSearch] = useReducer((count: number) => count + 1, 0);
   const searchKey = JSON.stringify([
     query,

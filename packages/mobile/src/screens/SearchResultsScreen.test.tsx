@@ -57,7 +57,7 @@ it('gives every result a marker', async () => {
   expect(page.getLatest('setResultMarkers')?.places).toEqual([PIZZERIA]);
 });
 
-it.each(['', '   ', ' a '])(
+it.each(['', '   ', ' a ', '🍕'])(
   'sends no request for the query "%s"',
   async query => {
     const { page } = await openSearch();
