@@ -3,7 +3,7 @@
 // lacks ACCESS_NETWORK_STATE, and it cannot detect a hanging connection.
 
 export const HEARTBEAT_INTERVAL_MS = 10_000;
-export const MIN_PROBE_DELAY_MS = 500;
+const MIN_PROBE_DELAY_MS = 500;
 export const MAX_PROBE_DELAY_MS = 4000;
 
 export interface Connectivity {

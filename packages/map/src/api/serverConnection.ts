@@ -11,7 +11,7 @@ import {
 } from './fetchWithTimeout';
 
 /** A request with no response for this long triggers a probe. */
-export const STALL_THRESHOLD_MS = 2000;
+const STALL_THRESHOLD_MS = 2000;
 
 export const HEALTH_PATH = '/health';
 

@@ -7,7 +7,7 @@ import { corridorPlanSchema } from './planCorridor';
 import type { TileKey } from './tileGrid';
 import { listBusinessCategories } from './vectorTile';
 
-export const CORRIDOR_CACHE_NAME = 'corridor-v1';
+const CORRIDOR_CACHE_NAME = 'corridor-v1';
 
 /** Cache keys must be HTTP URLs. They are never requested. */
 const KEY_ORIGIN = 'https://corridor.invalid';
