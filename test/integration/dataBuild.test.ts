@@ -106,6 +106,17 @@ describe('a build of Sandy, Oregon', () => {
     expect(build.exitCode, build.errorOutput).toBe(0);
   });
 
+  it('names the main streets at the zoom of a city view', () => {
+    const { x, y } = getCellOfPoint(SANDY_CENTER, 11);
+    const labels = readLayers(
+      build.dataDirectory,
+      11,
+      x,
+      y
+    ).transportation_name;
+    expect(labels.map(label => label.properties.class)).toContain('secondary');
+  });
+
   it('prints its progress', () => {
     expect(build.output).toMatch(
       /Importing businesses.*Running tilemaker.*Writing tiles 100%/s

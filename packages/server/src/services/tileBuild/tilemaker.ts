@@ -15,10 +15,16 @@ const PROCESS_FILE_NAME = 'process-openmaptiles.lua';
 /** The location in Debian's and Ubuntu's package. */
 export const DEFAULT_PROFILE_DIRECTORY = '/usr/share/doc/tilemaker/examples';
 
+/** The stock configuration starts at 12, leaving a city view without street names. */
+const ARTERIAL_NAME_MIN_ZOOM = 11;
+
 const configSchema = z.looseObject({
   layers: z.record(
     z.string(),
-    z.looseObject({ source: z.string().optional() })
+    z.looseObject({
+      source: z.string().optional(),
+      minzoom: z.number().optional(),
+    })
   ),
 });
 
@@ -50,6 +56,8 @@ export async function runTilemaker({
   onProgress,
 }: TilemakerOptions): Promise<BaseMap> {
   const config = await readAvailableConfig(profileDirectory);
+  const arterialNames = config.layers.transportation_name_mid;
+  if (arterialNames) arterialNames.minzoom = ARTERIAL_NAME_MIN_ZOOM;
   const workDirectory = path.dirname(outputFile);
   const configFile = path.join(workDirectory, CONFIG_FILE_NAME);
   await writeFile(configFile, JSON.stringify(config));
