@@ -11,6 +11,10 @@ it.each([
   ['120 Main St apt', '120 Main St'],
   ['Apt 4, 120 Main St', '120 Main St'],
   ['120 Main St, Lyons, KS 67554-1234, USA', '120 Main St, Lyons, KS 67554'],
+  ['120 Main St Lyons KS 67554 1234', '120 Main St Lyons KS 67554'],
+  ['120 Main St Lyons KS 675541234', '120 Main St Lyons KS 67554'],
+  ['120 1/2 Main St', '120 Main St'],
+  ['120½ Main St', '120 Main St'],
   ['120 Main St\nSpringfield', '120 Main St, Springfield'],
 ])('normalizes %j', (query, expectedAddress) => {
   expect(normalizeAddress(query)).toBe(expectedAddress);
@@ -21,6 +25,7 @@ it.each([
   '120 Market St, Ste. Genevieve, MO',
   '120 Unity Ave',
   '120 Avenue B',
+  '29 1/2 Road',
   'Suite 16 Salon',
   'Pizza #1',
   'Toys R Us',

@@ -7,6 +7,9 @@ import { splitWords } from '../businesses/words';
 const HOUSE_NUMBER_PATTERN = /^(\d+[a-z]?(-\w+)?|([nsew]\d+){1,2})[\s,]+\S/i;
 const ZIP_CODE_PATTERN = /\b\d{5}\b/;
 
+const ZIP_EXTENSION_PATTERN = /\b(\d{5})(-\d{0,4}| ?\d{4})$/;
+/** "120 1/2 Main St" is beside number 120, whereas "29 1/2 Road" is a street. */
+const HALF_NUMBER_PATTERN = /^(\d+)( 1\/2| ?½)(?= \S+ \S)/;
 const COUNTRY_PATTERN = /(,|(?<=\d{4})) ?(usa?|united states( of america)?)$/i;
 
 const UNIT_DESIGNATOR =
@@ -42,13 +45,14 @@ export function isAddressLike(query: string): boolean {
   );
 }
 
-/** Removes the unit, the ZIP+4 extension and the country. */
+/** Removes the unit, a half number, the ZIP+4 extension and the country. */
 export function normalizeAddress(query: string): string {
   const singleLine = query
     .replace(/[\r\n]+/g, ', ')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .replace(COUNTRY_PATTERN, '')
-    .replace(/\b(\d{5})-\d{0,4}$/, '$1');
+    .replace(ZIP_EXTENSION_PATTERN, '$1')
+    .replace(HALF_NUMBER_PATTERN, '$1');
   const withoutUnit = singleLine.replace(UNIT_PATTERN, ' ');
   const parts = withoutUnit.split(',').map(part => part.trim());
   const address = parts.filter(Boolean).join(', ').replace(/ +/g, ' ');
