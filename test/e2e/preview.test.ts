@@ -94,9 +94,7 @@ test('the text size control honours maxFontSizeMultiplier', async () => {
       .evaluate(element => parseFloat(getComputedStyle(element).fontSize));
   const normalSize = await getFontSize('Search places or addresses');
   await pressControl('200%');
-  expect(await getFontSize('Search places or addresses')).toBe(
-    normalSize * 1.5
-  );
+  expect(await getFontSize('Search places')).toBe(normalSize * 1.5);
 });
 
 test("outside the preview the page uses the device's own position and host", async () => {
