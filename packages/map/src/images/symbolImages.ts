@@ -33,9 +33,9 @@ export function drawOneWayArrow(): MapImage {
 
 /** The outline is a separate image, so that the shaft can cover its base. */
 export function drawArrowHead(part: string): MapImage {
-  const context = createContext(36, 40);
+  const context = createContext(36, 56);
   const color = part === 'outline' ? MANEUVER_OUTLINE_COLOR : WHITE;
-  drawShape(context, new Path2D('M18 5L29 22H7Z'), {
+  drawShape(context, new Path2D('M18 9L30 30H6Z'), {
     fill: color,
     outline: color,
     outlinePx: part === 'outline' ? 3 : 1,

@@ -11,7 +11,7 @@ import {
 import { describe, expect, it } from 'vitest';
 import { NOT_CACHED_LAYER_NAME } from '../corridor';
 import { buildStyle } from './buildStyle';
-import { BUSINESS_LAYER } from './markerLayers';
+import { BUSINESS_LAYER, DRIVE_BUSINESS_LAYER } from './markerLayers';
 import { PALETTE } from './palette';
 
 const style = buildStyle('light');
@@ -114,9 +114,11 @@ describe('business markers', () => {
       isDriving: false,
       ...state,
     };
-    return featureFilter(BUSINESS_LAYER.filter, 'filter', globalState).filter(
-      { zoom, globalState },
-      { type: 1, properties: { category: 'retail', rank: 1, ...properties } }
+    return [BUSINESS_LAYER, DRIVE_BUSINESS_LAYER].some(layer =>
+      featureFilter(layer.filter, 'filter', globalState).filter(
+        { zoom, globalState },
+        { type: 1, properties: { category: 'retail', rank: 1, ...properties } }
+      )
     );
   }
 
@@ -135,6 +137,11 @@ describe('business markers', () => {
 
   it('gives way to search results', () => {
     expect(isShown({}, 17, { hasResults: true })).toBe(false);
+  });
+
+  it('gives way to the stops ahead during a drive', () => {
+    const state = { isDriving: true, hasResults: true };
+    expect(isShown({ category: 'gas' }, 16, state)).toBe(false);
   });
 
   it('shows only gas stations during a drive', () => {

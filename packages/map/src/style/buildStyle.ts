@@ -14,6 +14,7 @@ import { buildImageExpression } from '../images/imageIds';
 import { IS_DRIVING, selectTileLayer, TILE_SOURCE_ID } from './expressions';
 import {
   BUSINESS_LAYER,
+  DRIVE_BUSINESS_LAYER,
   MARKER_SOURCE_IDS,
   PIN_LAYER,
   POSITION_HALO_LAYERS,
@@ -113,6 +114,7 @@ const LAYERS: LayerSpecification[] = [
   BUSINESS_LAYER,
   ...ARTERIAL_NAME_LAYERS,
   ROUTE_CLEARANCE_LAYER,
+  DRIVE_BUSINESS_LAYER,
   ...SHIELD_LAYERS,
   OVERVIEW_CITY_LAYER,
   ...SETTLEMENT_LABEL_LAYERS,

@@ -25,6 +25,7 @@ export const MARKER_SOURCE_IDS = ['results', 'pin', 'position'] as const;
 /** Layers whose features have the attributes of a place. */
 export const PLACE_LAYER_IDS = [
   'business',
+  'drive-business',
   'result-label',
   'result-dot',
   'result',
@@ -32,6 +33,11 @@ export const PLACE_LAYER_IDS = [
 ];
 
 const CATEGORY_FILTER: ExpressionSpecification = ['global-state', 'category'];
+
+const HAS_RESULTS: ExpressionSpecification = [
+  'to-boolean',
+  ['global-state', 'hasResults'],
+];
 
 const MARKER_IMAGE = buildImageExpression(
   'marker',
@@ -64,15 +70,15 @@ const LABEL_LAYOUT: SymbolLayerSpecification['layout'] = {
 const IS_BUSINESS_SHOWN: ExpressionSpecification = [
   'case',
   IS_DRIVING,
-  ['==', ['get', 'category'], 'gas'],
+  false,
   ['to-boolean', CATEGORY_FILTER],
   ['==', ['get', 'category'], CATEGORY_FILTER],
-  ['to-boolean', ['global-state', 'hasResults']],
+  HAS_RESULTS,
   false,
   ['<=', ['get', 'rank'], ['-', ['zoom'], BUSINESS_LAYER_ZOOM - 2]],
 ];
 
-export const BUSINESS_LAYER: LayerSpecification = {
+export const BUSINESS_LAYER: SymbolLayerSpecification = {
   id: 'business',
   type: 'symbol',
   ...selectTileLayer(BUSINESS_LAYER_NAME),
@@ -83,12 +89,21 @@ export const BUSINESS_LAYER: LayerSpecification = {
     'symbol-sort-key': ['get', 'rank'],
     'icon-image': MARKER_IMAGE,
     'icon-size': 0.82,
-    // A gas station beside the route keeps its marker, and may lose its name.
-    'icon-allow-overlap': IS_DRIVING,
-    'text-optional': IS_DRIVING,
     'icon-padding': ['step', ['zoom'], 16, 15, 8, 16, 2, 17, 0],
   },
   paint: buildLabelPaint(getCategoryLabelColor()),
+};
+
+/** A layer of its own, so that a gas station wins against the route's clearance. */
+export const DRIVE_BUSINESS_LAYER: SymbolLayerSpecification = {
+  ...BUSINESS_LAYER,
+  id: 'drive-business',
+  filter: [
+    'all',
+    IS_DRIVING,
+    ['!', HAS_RESULTS],
+    ['==', ['get', 'category'], 'gas'],
+  ],
 };
 
 export const RESULT_LAYERS: LayerSpecification[] = [

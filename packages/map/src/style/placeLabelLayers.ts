@@ -92,6 +92,7 @@ export const LANDMARK_LABEL_LAYERS: LayerSpecification[] = [
       'symbol-spacing': 450,
       'text-max-angle': 30,
       'text-letter-spacing': 0.04,
+      'text-pitch-alignment': 'viewport',
     },
   }),
   buildLabelLayer({

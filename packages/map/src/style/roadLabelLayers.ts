@@ -83,7 +83,11 @@ function buildShieldLayer(
 
 export const ROAD_NAME_LAYERS: LayerSpecification[] = [
   buildNameLayer(['minor'], 14, 'streetLabel', 9.5),
-  buildNameLayer(['motorway'], 14, 'roadLabel', 10.5),
+  {
+    ...buildNameLayer(['motorway'], 14, 'roadLabel', 10.5),
+    // A driver goes by the shields, and the name would run beneath the vehicle.
+    filter: ['all', IS_LINE, hasClass('motorway'), ['!', IS_DRIVING]],
+  },
   buildNameLayer(['tertiary'], 12.5, 'roadLabel', 10),
 ];
 

@@ -38,7 +38,7 @@ function buildRouteWidth(extraPx: number): ExpressionSpecification {
   return interpolateByZoom([
     [4, 3.5 + extraPx],
     [12, 5.5 + extraPx],
-    [14.5, ['*', ['+', ['case', IS_DRIVING, 10, 7], extraPx], scale]],
+    [14.5, ['*', ['+', ['case', IS_DRIVING, 11.5, 7], extraPx], scale]],
   ]);
 }
 
@@ -157,9 +157,9 @@ export const ROUTE_CLEARANCE_LAYER: LayerSpecification = {
 };
 
 export const MANEUVER_LAYERS: LayerSpecification[] = [
-  buildManeuverShaftLayer('maneuver-outline', MANEUVER_OUTLINE_COLOR, 13),
+  buildManeuverShaftLayer('maneuver-outline', MANEUVER_OUTLINE_COLOR, 14.5),
   buildManeuverHeadLayer('maneuver-head-outline', 'outline'),
-  buildManeuverShaftLayer('maneuver', '#FFFFFF', 9),
+  buildManeuverShaftLayer('maneuver', '#FFFFFF', 10),
   buildManeuverHeadLayer('maneuver-head', 'fill'),
 ];
 

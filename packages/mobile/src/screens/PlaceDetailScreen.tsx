@@ -108,7 +108,7 @@ export function PlaceDetailScreen({
         <Button
           label="Directions"
           icon={Navigation}
-          style={tw`grow`}
+          style={tw`grow px-2`}
           onPress={() =>
             navigation.push('RoutePreview', { end: toEndpoint(place) })
           }
@@ -118,7 +118,7 @@ export function PlaceDetailScreen({
           aria-label="Share coordinates"
           variant="secondary"
           icon={Share}
-          style={tw`grow`}
+          style={tw`grow px-2`}
           onPress={() => shareCoordinates(place)}
         />
       </View>

@@ -9,7 +9,10 @@ import { SwitchRow } from '../components/common/SwitchRow';
 import { SavedMapGroup } from '../components/settings/SavedMapGroup';
 import { SettingsGroup } from '../components/settings/SettingsGroup';
 import { SettingsPage } from '../components/settings/SettingsPage';
-import { SettingsRow } from '../components/settings/SettingsRow';
+import {
+  MAX_ROW_FONT_SCALE,
+  SettingsRow,
+} from '../components/settings/SettingsRow';
 import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/SettingsContext';
 import { useTheme } from '../context/ThemeContext';
@@ -65,7 +68,7 @@ export function SettingsScreen({
                 avoid: toggleRoadClass(settings.avoid, roadClass),
               })
             }
-            maxFontScale={2}
+            maxFontScale={MAX_ROW_FONT_SCALE}
             style={tw`min-h-12 py-2`}
           />
         ))}

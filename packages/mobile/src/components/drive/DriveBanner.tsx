@@ -49,12 +49,13 @@ export function DriveBanner({ isCompact }: { isCompact: boolean }): ReactNode {
   }
 
   const message = getMessage();
+  const driveColor = isOffRoute ? colors.offRouteBanner : colors.banner;
   return (
     <View
       style={[
         tw`rounded-sheet`,
         shadows.floating,
-        { backgroundColor: hasArrived ? SIGN_COLORS.green : colors.banner },
+        { backgroundColor: hasArrived ? SIGN_COLORS.green : driveColor },
       ]}
     >
       <View style={tw`overflow-hidden rounded-sheet`}>

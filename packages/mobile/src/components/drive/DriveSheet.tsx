@@ -80,7 +80,10 @@ export function DriveSheet({
         label="End"
         variant="danger"
         onPress={() => trip.endTrip()}
-        style={tw.style('min-h-14 rounded-full', isNarrow ? 'px-4' : 'px-6')}
+        style={tw.style(
+          'min-h-14 rounded-full',
+          isNarrow ? 'min-w-16 px-2' : 'px-6'
+        )}
       />
     </View>
   );

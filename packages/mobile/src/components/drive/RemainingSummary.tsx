@@ -49,7 +49,7 @@ export function RemainingDistance({
       color="secondary"
       isTabular
       numberOfLines={2}
-      maxFontSizeMultiplier={isNarrow ? 1.05 : 1.15}
+      maxFontSizeMultiplier={isNarrow ? 1 : 1.15}
     >
       {text}
     </AppText>

@@ -26,15 +26,15 @@ export function HoursRow({ place }: { place: Place }): ReactNode {
       )}
       {!status && !week && <AppText>{place.hours}</AppText>}
       {week?.map(({ days, hours }) => (
-        <View key={days} accessible style={tw`flex-row justify-between gap-4`}>
+        <View
+          key={days}
+          accessible
+          style={tw`flex-row flex-wrap justify-between gap-x-4`}
+        >
           <AppText variant="footnote" color="secondary">
             {days}
           </AppText>
-          <AppText
-            variant="footnote"
-            color="secondary"
-            style={tw`shrink text-right`}
-          >
+          <AppText variant="footnote" color="secondary" style={tw`shrink`}>
             {hours}
           </AppText>
         </View>

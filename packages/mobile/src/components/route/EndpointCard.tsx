@@ -7,6 +7,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useHasShortLabels } from '../../hooks/useHasShortLabels';
 import type { ColorName } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { CloseButton } from '../common/CloseButton';
@@ -31,6 +32,7 @@ export function EndpointCard({
   onRemoveStop,
 }: EndpointCardProps): ReactNode {
   const { tw, colors, shadows } = useTheme();
+  const hasShortLabels = useHasShortLabels();
   const separator = <View style={tw`ml-4 h-px bg-track/60`} />;
   return (
     <View
@@ -47,7 +49,10 @@ export function EndpointCard({
           <EndpointLine
             icon={CircleDot}
             iconColor="link"
-            label={startLabel ?? 'Choose a start point'}
+            label={
+              startLabel ??
+              (hasShortLabels ? 'Start point' : 'Choose a start point')
+            }
             isPrompt={startLabel === null}
           />
         </Touchable>
@@ -74,7 +79,10 @@ export function EndpointCard({
           <EndpointLine
             icon={MapPin}
             iconColor="pin"
-            label={endLabel ?? 'Choose a destination'}
+            label={
+              endLabel ??
+              (hasShortLabels ? 'Destination' : 'Choose a destination')
+            }
             isPrompt={endLabel === null}
           />
         </Touchable>

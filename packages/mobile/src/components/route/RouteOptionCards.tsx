@@ -42,7 +42,11 @@ export function RouteOptionCards({
             )}
           >
             <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
-              <AppText variant="headline" color={isSelected ? 'link' : 'text'}>
+              <AppText
+                variant="headline"
+                color={isSelected ? 'link' : 'text'}
+                maxFontSizeMultiplier={1.6}
+              >
                 {formatDuration(route.durationS)}
               </AppText>
               <RouteTags route={route} />
@@ -50,12 +54,18 @@ export function RouteOptionCards({
                 variant="callout"
                 color="secondary"
                 isTabular
+                maxFontSizeMultiplier={1.5}
                 style={tw`ml-auto`}
               >
                 {formatDistance(route.distanceM)}
               </AppText>
             </View>
-            <AppText variant="footnote" color="secondary" numberOfLines={1}>
+            <AppText
+              variant="footnote"
+              color="secondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+            >
               {describeViaRoads(route) ?? 'via local roads'}
             </AppText>
           </Touchable>

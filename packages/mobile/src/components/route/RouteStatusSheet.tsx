@@ -119,7 +119,12 @@ function EndpointRequest({
       <AppText role="heading" variant="title">
         {isStart ? 'Where are you starting?' : 'Where are you going?'}
       </AppText>
-      <AppText variant="callout" color="secondary" style={tw`mb-2`}>
+      <AppText
+        variant="callout"
+        color="secondary"
+        maxFontSizeMultiplier={1.5}
+        style={tw`mb-2`}
+      >
         Directions need both ends of the trip.
       </AppText>
       <Button

@@ -11,7 +11,12 @@ export function Section({
   const { tw } = useTheme();
   return (
     <View style={tw`gap-0.5`}>
-      <AppText role="heading" variant="overline" color="secondary">
+      <AppText
+        role="heading"
+        variant="overline"
+        color="secondary"
+        maxFontSizeMultiplier={1.4}
+      >
         {title}
       </AppText>
       {children}

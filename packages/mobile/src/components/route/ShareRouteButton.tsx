@@ -11,6 +11,7 @@ import { useMap } from '../../context/MapContext';
 import { useServices } from '../../context/ServicesContext';
 import { useShowToast } from '../../context/ToastContext';
 import { useTrip } from '../../context/TripContext';
+import { useHasShortLabels } from '../../hooks/useHasShortLabels';
 import { createSharedRoute } from '../../services/routeSharing';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
@@ -27,6 +28,7 @@ export function ShareRouteButton({
   const { serverUrl } = useServices();
   const { bridge } = useMap();
   const trip = useTrip();
+  const hasShortLabels = useHasShortLabels();
   const showToast = useShowToast();
   const [status, setStatus] = useState<'idle' | 'creating' | 'failed'>('idle');
 
@@ -46,7 +48,8 @@ export function ShareRouteButton({
   return (
     <>
       <Button
-        label="Share route"
+        label={hasShortLabels ? 'Share' : 'Share route'}
+        aria-label="Share route"
         variant="secondary"
         icon={Share}
         isBusy={status === 'creating'}

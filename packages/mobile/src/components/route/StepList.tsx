@@ -60,9 +60,15 @@ const StepRow = memo(function StepRow({
         color={isArrival ? colors.pin : colors.text}
       />
       <View style={tw`flex-1`}>
-        <AppText>{keepRouteNumbersWhole(step.instruction)}</AppText>
+        <AppText maxFontSizeMultiplier={1.5}>
+          {keepRouteNumbersWhole(step.instruction)}
+        </AppText>
         {isArrival && (
-          <AppText variant="footnote" color="secondary">
+          <AppText
+            variant="footnote"
+            color="secondary"
+            maxFontSizeMultiplier={1.5}
+          >
             {getArrivalLabel(route, stepIndex)}
           </AppText>
         )}

@@ -7,6 +7,9 @@ import type { ColorName } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Touchable, type TouchableProps } from '../common/Touchable';
 
+/** Beyond it, "OpenStreetMap" is wider than a row of the narrowest screen. */
+export const MAX_ROW_FONT_SCALE = 1.7;
+
 interface SettingsRowProps extends TouchableProps {
   label: string;
   color?: ColorName;
@@ -26,11 +29,16 @@ export function SettingsRow({
   ...props
 }: SettingsRowProps): ReactNode {
   const { tw, colors } = useTheme();
-  const style = tw`min-h-12 flex-row items-center gap-3 py-2`;
+  const style = tw.style(
+    'min-h-12 flex-row items-center gap-x-3 py-2',
+    value !== undefined && 'flex-wrap content-center'
+  );
   const content = (
     <>
       <View style={tw`shrink grow`}>
-        <AppText color={color}>{label}</AppText>
+        <AppText color={color} maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
+          {label}
+        </AppText>
         {detail !== undefined && (
           <AppText variant="footnote" color="secondary">
             {detail}
@@ -38,11 +46,13 @@ export function SettingsRow({
         )}
       </View>
       {value !== undefined && (
-        <AppText color="secondary" style={tw`shrink text-right`}>
+        <AppText color="secondary" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
           {value}
         </AppText>
       )}
-      {Icon && <Icon size={20} color={colors[iconColor]} />}
+      {Icon && (
+        <Icon size={20} color={colors[iconColor]} style={tw`shrink-0`} />
+      )}
     </>
   );
   return props.onPress ? (

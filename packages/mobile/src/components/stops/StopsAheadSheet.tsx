@@ -89,7 +89,7 @@ export function StopsAheadSheet({
 
   const header = (
     <View style={tw`flex-row items-center pb-1 pr-3`}>
-      <View style={tw`mr-2 flex-1`}>
+      <View style={tw`mr-2 flex-1 border-r border-border`}>
         <CategoryChips
           selectedCategory={category}
           onPress={selectCategory}
