@@ -89,7 +89,7 @@ const NOT_CACHED_LAYERS: LayerSpecification[] = [
         'colorScheme',
       ]),
       // Toward the horizon of the tilted view the text is only specks.
-      'fill-opacity': ['case', IS_DRIVING, 0.5, 1],
+      'fill-opacity': ['case', IS_DRIVING, 0.3, 1],
       'fill-antialias': false,
     },
   },

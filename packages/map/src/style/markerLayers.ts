@@ -178,7 +178,12 @@ export const POSITION_LAYER: LayerSpecification = {
   id: 'position',
   type: 'symbol',
   source: 'position',
-  layout: { 'icon-image': getImageId('position'), 'icon-allow-overlap': true },
+  layout: {
+    'icon-image': getImageId('position'),
+    'icon-allow-overlap': true,
+    // Only the blue centre displaces the marker of a nearby result.
+    'icon-padding': -7,
+  },
 };
 
 /** The offset puts the tip, which is above the image's shadow, on the point. */

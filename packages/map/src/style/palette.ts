@@ -54,7 +54,7 @@ export const PALETTE = {
   alternativeRouteCasing: ['#5C8FD9', '#16304F'],
   drivenRoute: ['#8FA9D1', '#35517A'],
   routeLabel: ['#0761E0', '#FFFFFF'],
-  notCached: ['#DEDEE1', '#303033'],
+  notCached: ['#DEDEE1', '#292C31'],
 } as const;
 
 export type ColorName = keyof typeof PALETTE;
