@@ -182,7 +182,7 @@ export const POSITION_LAYER: LayerSpecification = {
     'icon-image': getImageId('position'),
     'icon-allow-overlap': true,
     // Only the blue centre displaces the marker of a nearby result.
-    'icon-padding': -7,
+    'icon-padding': ['case', HAS_RESULTS, -7, 2],
   },
 };
 

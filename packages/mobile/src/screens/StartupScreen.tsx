@@ -63,7 +63,7 @@ function NoConnection(): ReactNode {
     <View style={tw`w-full max-w-110 flex-1`}>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={tw`grow items-center justify-center gap-2 px-2 py-4`}
+        contentContainerStyle={tw`grow items-center justify-center gap-2 py-4`}
       >
         <View
           style={tw.style(
@@ -99,10 +99,18 @@ function NoConnection(): ReactNode {
               size={40}
             />
             <View style={tw`flex-1`}>
-              <AppText variant="headline" numberOfLines={2}>
+              <AppText
+                variant="headline"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+              >
                 Drive to {destinationLabel}
               </AppText>
-              <AppText variant="footnote" color="secondary">
+              <AppText
+                variant="footnote"
+                color="secondary"
+                maxFontSizeMultiplier={1.4}
+              >
                 Your trip can resume once you’re online.
               </AppText>
             </View>

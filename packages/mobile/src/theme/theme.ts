@@ -26,7 +26,7 @@ const LIGHT_COLORS = {
   danger: '#D70015',
   pin: PIN_COLOR,
   banner: '#0B2B5C',
-  offRouteBanner: '#823A00',
+  offRouteBanner: '#B25000',
   toast: '#1C1C1E',
   land: '#F4F3F0',
   white: '#FFFFFF',

@@ -96,12 +96,7 @@ function BannerMessage({
           {title}
         </AppText>
         {detail !== undefined && (
-          <AppText
-            variant="callout"
-            color="white"
-            maxFontSizeMultiplier={1.2}
-            style={tw`opacity-80`}
-          >
+          <AppText variant="callout" color="white" maxFontSizeMultiplier={1.2}>
             {detail}
           </AppText>
         )}
