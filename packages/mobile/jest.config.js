@@ -35,6 +35,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   // The first test of a file also waits for Babel to compile React Native.
   testTimeout: 60_000,
 };
