@@ -11,6 +11,7 @@ import type { Scenes } from '../scene';
 const WITH_LANDSCAPE = { hasLandscape: true };
 const INTERRUPTION_MS = 12 * 60_000;
 const FREEWAY_SPEED_MPS = 29;
+const GPS_OUTAGE_FIX_COUNT = 15;
 
 export const navigationScenes: Scenes = {
   async drive({ region, launchApp, capture }) {
@@ -86,7 +87,9 @@ export const navigationScenes: Scenes = {
 
     await app.car.driveFixes(5);
     await app.car.setGpsReception(false);
-    await driveUntilText(app, 'Searching for GPS');
+    await app.car.driveFixes(GPS_OUTAGE_FIX_COUNT);
+    // The app detects the outage on its next timer tick, which runs in real time.
+    await app.screen.getByText('Searching for GPS').waitFor();
     await capture('drive-searching-for-gps');
 
     await app.forceStop();

@@ -61,12 +61,17 @@ function ResumeDialog({
       >
         <IconBadge icon={Flag} backgroundColor={PIN_COLOR} size={40} />
         <View style={tw`flex-1`}>
-          <AppText variant="headline" numberOfLines={2}>
+          <AppText
+            variant="headline"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {route.end.label}
           </AppText>
           <AppText
             variant="footnote"
             color="secondary"
+            maxFontSizeMultiplier={1.4}
           >{`${formatDistance(remainingDistanceM)} · ${formatDuration(remainingDurationS)} to go`}</AppText>
         </View>
       </View>
