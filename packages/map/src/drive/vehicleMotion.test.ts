@@ -115,6 +115,13 @@ it('zooms out with speed, down to a limit', () => {
   expect(zooms).toEqual([16, 15.25, 14.5, 14.5]);
 });
 
+it('zooms in before a maneuver at street speed', () => {
+  const motion = planMotions([
+    { distanceAlongM: 900, speedMps: 6, maneuverAlongM: 1000 },
+  ]);
+  expect(motion.to.cameraZoom).toBe(17);
+});
+
 it('zooms in before a maneuver at highway speed', () => {
   const motion = planMotions([
     { distanceAlongM: 800, speedMps: 31, maneuverAlongM: 1000 },

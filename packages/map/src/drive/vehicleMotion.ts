@@ -36,7 +36,8 @@ export interface VehicleMotion {
 /** Both zooms read the zoom 14 tiles, and lower ones toward the horizon. */
 const SLOW = { speedMps: 6, zoom: 16 };
 const FAST = { speedMps: 31, zoom: 14.5 };
-const MANEUVER_ZOOM = 15.5;
+/** Keeps the vehicle marker from covering the arrow of a near maneuver. */
+const MANEUVER_ZOOM_INCREMENT = 1;
 const MANEUVER_APPROACH_M = 300;
 /** The part of the remaining zoom change that is applied each second. */
 const ZOOM_RATE_PER_S = 0.25;
@@ -58,7 +59,7 @@ function computeTargetZoom(progress: DriveProgress): number {
   const isNearManeuver =
     progress.maneuverAlongM !== null &&
     progress.maneuverAlongM - progress.distanceAlongM < MANEUVER_APPROACH_M;
-  return isNearManeuver ? Math.max(zoom, MANEUVER_ZOOM) : zoom;
+  return isNearManeuver ? zoom + MANEUVER_ZOOM_INCREMENT : zoom;
 }
 
 function computeChordBearingDeg(

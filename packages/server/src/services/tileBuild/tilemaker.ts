@@ -16,7 +16,7 @@ const PROCESS_FILE_NAME = 'process-openmaptiles.lua';
 export const DEFAULT_PROFILE_DIRECTORY = '/usr/share/doc/tilemaker/examples';
 
 /** The stock configuration starts at 12, leaving a city view without street names. */
-const ARTERIAL_NAME_MIN_ZOOM = 11;
+const ARTERIAL_NAME_MIN_ZOOM = 10;
 
 const configSchema = z.looseObject({
   layers: z.record(
