@@ -6,14 +6,16 @@ import { Animated } from 'react-native';
 import { useMapState } from '../../context/MapContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useToastMessage } from '../../context/ToastContext';
+import { useTripSummary } from '../../context/TripContext';
 import { useEntranceAnimation } from '../../hooks/useEntranceAnimation';
 import { AppText } from './AppText';
 
+const MARGIN = 12;
 const ATTRIBUTION_CLEARANCE = 36;
 const BUTTON_COLUMN_WIDTH = 76;
 
 interface ToastProps {
-  /** By default, the bottom of the uncovered part of the map. */
+  /** By default, an edge of the uncovered part of the map. */
   position?: { left: number; right: number; bottom: number };
 }
 
@@ -35,6 +37,13 @@ function ToastCard({
   const { tw, colors, shadows } = useTheme();
   const insets = useMapState(state => state.insets);
   const opacity = useEntranceAnimation();
+  // During a drive the vehicle marker is at the bottom of the map.
+  const edges = useTripSummary().isDriving
+    ? { right: insets.right + MARGIN, top: insets.top + MARGIN }
+    : {
+        right: insets.right + BUTTON_COLUMN_WIDTH,
+        bottom: insets.bottom + ATTRIBUTION_CLEARANCE,
+      };
   return (
     <Animated.View
       role="alert"
@@ -42,11 +51,7 @@ function ToastCard({
         tw`absolute flex-row items-center gap-2.5 rounded-2xl bg-toast px-3.5 py-3`,
         shadows.floating,
         { opacity, pointerEvents: 'none' },
-        position ?? {
-          left: insets.left + 12,
-          right: insets.right + BUTTON_COLUMN_WIDTH,
-          bottom: insets.bottom + ATTRIBUTION_CLEARANCE,
-        },
+        position ?? { left: insets.left + MARGIN, ...edges },
       ]}
     >
       <Info size={19} color={colors.white} />
