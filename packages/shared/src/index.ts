@@ -9,6 +9,7 @@ export * from './formatting';
 export * from './geometry';
 export * from './links';
 export * from './measuredLine';
+export * from './parseJson';
 export * from './place';
 export * from './placeIcons';
 export * from './positionFix';

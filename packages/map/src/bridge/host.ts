@@ -1,7 +1,7 @@
 // The message transport between the page and the app that embeds it.
 import {
   appMessageSchema,
-  parseMessage,
+  parseJson,
   type AppMessage,
 } from '@throughline/shared';
 
@@ -31,7 +31,7 @@ export function listenToApp(onMessage: (message: AppMessage) => void): void {
     event => {
       // The browser marks what another window posts as trusted.
       if (event.isTrusted || typeof event.data !== 'string') return;
-      const message = parseMessage(appMessageSchema, event.data);
+      const message = parseJson(appMessageSchema, event.data);
       if (message) onMessage(message);
     },
     { capture: true }

@@ -1,7 +1,7 @@
 // Keeps the corridor's tiles and plan in the Cache API. A tile's metadata is in
 // the headers of its cache key, so that it is written atomically with the tile
 // and one `keys()` call restores the index without reading any body.
-import { parseMessage } from '@throughline/shared';
+import { parseJson } from '@throughline/shared';
 import { z } from 'zod';
 import { corridorPlanSchema } from './planCorridor';
 import type { TileKey } from './tileGrid';
@@ -98,7 +98,7 @@ export async function openCorridorStore(
 
     async readRecord() {
       const response = await cache.match(RECORD_URL);
-      return parseMessage(corridorRecordSchema, (await response?.text()) ?? '');
+      return parseJson(corridorRecordSchema, (await response?.text()) ?? '');
     },
 
     writeRecord: record =>
@@ -117,7 +117,7 @@ async function readTileIndex(
   for (const { url, headers } of await cache.keys()) {
     if (url === RECORD_URL) continue;
     const json = headers.get(METADATA_HEADER) ?? '';
-    const metadata = parseMessage(tileMetadataSchema, json);
+    const metadata = parseJson(tileMetadataSchema, json);
     if (metadata) tiles.set(url.slice(TILE_URL_PREFIX.length), metadata);
     else await cache.delete(url);
   }

@@ -2,7 +2,7 @@
 import {
   BRIDGE_METHODS,
   pageMessageSchema,
-  parseMessage,
+  parseJson,
   REQUEST_TIMEOUT_MS,
   RequestError,
   type ActionCommand,
@@ -111,7 +111,7 @@ export class MapBridge {
 
   /** Handles a message from the page. Unknown messages are ignored. */
   receive(json: string): void {
-    const message = parseMessage(pageMessageSchema, json);
+    const message = parseJson(pageMessageSchema, json);
     if (!message) return;
 
     if (message.type === 'pageReady') {

@@ -1,5 +1,5 @@
 // Reads and writes the stored settings.
-import { parseMessage, roadClassSchema } from '@throughline/shared';
+import { parseJson, roadClassSchema } from '@throughline/shared';
 import { z } from 'zod';
 import type { KeyValueStorage } from './platform';
 
@@ -20,7 +20,7 @@ export async function loadSettings(
   storage: KeyValueStorage
 ): Promise<Settings> {
   const json = await storage.getItem(STORAGE_KEY).catch(() => null);
-  return parseMessage(settingsSchema, json ?? '') ?? DEFAULT_SETTINGS;
+  return parseJson(settingsSchema, json ?? '') ?? DEFAULT_SETTINGS;
 }
 
 export function saveSettings(

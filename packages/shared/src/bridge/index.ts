@@ -2,6 +2,5 @@
 // newer than the installed app, so messages change by addition only.
 export * from './appMessages';
 export * from './pageMessages';
-export * from './parseMessage';
 export * from './recovery';
 export * from './requests';

@@ -1,7 +1,7 @@
 // Reads and writes the single stored ActiveTrip row.
 import polyline from '@mapbox/polyline';
 import {
-  parseMessage,
+  parseJson,
   placeSchema,
   roadClassSchema,
   routeSchema,
@@ -130,8 +130,8 @@ export class ActiveTripStore {
 }
 
 function parseRow(json: string): TripCheckpoint | null {
-  const row = parseMessage(activeRowSchema, json);
-  const route = row && parseMessage(storedRouteSchema, row.routeJson);
+  const row = parseJson(activeRowSchema, json);
+  const route = row && parseJson(storedRouteSchema, row.routeJson);
   if (!row || !route) return null;
   const isConsistent =
     row.stepIndex < route.steps.length &&
